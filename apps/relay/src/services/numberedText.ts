@@ -1,0 +1,40 @@
+// The document as the model sees it: numbered sentences, which it names instead of quoting.
+import { countWords, sentencesOf, type Chunk, type TextRange } from '@gistling/shared';
+
+/** `start` and `end` are offsets in the learner's document. */
+export interface NumberedSentence extends TextRange {
+  number: number;
+  text: string;
+  words: number;
+}
+
+export function numberSentences(chunks: readonly Chunk[]): NumberedSentence[] {
+  const sentences: NumberedSentence[] = [];
+  for (const chunk of chunks) {
+    for (const { start, end } of sentencesOf(chunk.text)) {
+      const text = chunk.text.slice(start, end);
+      sentences.push({
+        number: sentences.length + 1,
+        text,
+        words: countWords(text),
+        start: chunk.start + start,
+        end: chunk.start + end,
+      });
+    }
+  }
+  return sentences;
+}
+
+/** Keeps the text from closing the document's tag or passing a footnote off as a sentence number. */
+function asData(text: string): string {
+  return text
+    .replace(/[\n\r\v\f\u0085\u2028\u2029]+/g, ' ')
+    .replace(/<(?=[\s/]{0,8}document)/gi, '‹')
+    .replace(/\[(\d[\d,\s–-]{0,40})\]/g, '⟦$1⟧');
+}
+
+/** One sentence a line, each behind its number, inside a tag that prompts declare to be data. */
+export function documentBlock(sentences: readonly NumberedSentence[]): string {
+  const lines = sentences.map(({ number, text }) => `[${number}] ${asData(text)}`);
+  return `<document>\n${lines.join('\n')}\n</document>`;
+}
