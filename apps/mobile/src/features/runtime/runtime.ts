@@ -1,0 +1,24 @@
+import type { Store } from '@reduxjs/toolkit';
+import type { QueryClient } from '@tanstack/react-query';
+import { createContext, use } from 'react';
+import type { Database } from '../../lib/db/database';
+import type { Billing, Services } from '../../lib/services';
+import type { LiveState } from '../../store/store';
+import type { Gate } from '../actions/gate';
+
+/** The started app, as features see it. The relay client is left out: only the gate holds it. */
+export interface Runtime extends Omit<Services, 'connect' | 'relay' | 'createBilling'> {
+  database: Database;
+  billing: Billing | null;
+  gate: Gate;
+  store: Store<LiveState>;
+  queryClient: QueryClient;
+}
+
+export const RuntimeContext = createContext<Runtime | null>(null);
+
+export function useRuntime(): Runtime {
+  const runtime = use(RuntimeContext);
+  if (!runtime) throw new Error('The app has not started.');
+  return runtime;
+}

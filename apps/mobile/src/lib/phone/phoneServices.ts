@@ -1,0 +1,20 @@
+import { requestCameraPermissionsAsync } from 'expo-image-picker';
+import { openSettings } from 'expo-linking';
+import type { Services } from '../services';
+import { watchPhoneConnectivity } from './phoneConnectivity';
+import { phoneFiles } from './phoneFiles';
+import { PhonePdfViewer } from './PhonePdfViewer';
+import { shareFromPhone } from './phoneSharing';
+import { connectToSqlite } from './sqliteConnection';
+
+/** The services that the phone itself provides. */
+export function createPhoneServices(): Omit<Services, 'relay' | 'createBilling'> {
+  return {
+    connect: connectToSqlite,
+    files: phoneFiles,
+    camera: { request: async () => (await requestCameraPermissionsAsync()).granted, openSettings },
+    connectivity: watchPhoneConnectivity(),
+    shareTextFile: shareFromPhone,
+    PdfViewer: PhonePdfViewer,
+  };
+}
