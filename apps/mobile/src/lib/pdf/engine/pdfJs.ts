@@ -1,0 +1,84 @@
+// Loads pdf.js on first use and makes it run on Hermes, which has no workers and no DOM.
+import type { PDFDocumentLoadingTask } from 'pdfjs-dist';
+
+type PdfJs = typeof import('pdfjs-dist');
+type Listener = (event: { data: unknown }) => void;
+
+export interface PdfEngine {
+  /** Leaves `bytes` as they are. Destroy the task when done. */
+  open: (bytes: Uint8Array) => PDFDocumentLoadingTask;
+  operators: PdfJs['OPS'];
+}
+
+/**
+ * Joins pdf.js to its worker code on this thread. Its own stand-in passes `null` options to
+ * `structuredClone`, at which Expo's throws and the reading hangs.
+ */
+class SameThreadPort {
+  private readonly listeners = new Set<Listener>();
+
+  postMessage(message: { action?: string }, transfer?: unknown[] | null): void {
+    // A request's transferred buffer is the file, which takes seconds to clone. A stream's chunk is
+    // always cloned, since the worker goes on to reuse it.
+    const data = message.action && transfer?.length ? message : structuredClone(message);
+    void Promise.resolve().then(() => this.listeners.forEach((listener) => listener({ data })));
+  }
+
+  addEventListener(_type: string, listener: Listener, options?: { signal?: AbortSignal }): void {
+    this.listeners.add(listener);
+    options?.signal?.addEventListener('abort', () => this.listeners.delete(listener));
+  }
+}
+
+class BundledCMaps {
+  async fetch({ name }: { name: string }): Promise<{ cMapData: Uint8Array; isCompressed: true }> {
+    const base64 = (await import('./cmaps.cjs')).cmaps[name];
+    if (typeof base64 !== 'string') throw new Error(`No CMap is named ${name}`);
+    const cMapData = Uint8Array.from(atob(base64), (char) => char.charCodeAt(0));
+    return { cMapData, isCompressed: true };
+  }
+}
+
+async function startEngine(): Promise<PdfEngine> {
+  // pdf.js makes one as it loads, and uses it only to draw.
+  globalThis.DOMMatrix ??= class {} as typeof DOMMatrix;
+
+  const { parse, stringify } = JSON;
+  const [pdfJs, { WorkerMessageHandler }] = await Promise.all([
+    import('pdfjs-dist/legacy/build/pdf.mjs'),
+    import('pdfjs-dist/legacy/build/pdf.worker.mjs'),
+    // Its polyfills replace both, for the whole app, with versions up to 50 times slower.
+  ]).finally(() => Object.assign(JSON, { parse, stringify }));
+
+  const port = new SameThreadPort();
+  const verbosity = pdfJs.VerbosityLevel.ERRORS;
+  const worker = pdfJs.PDFWorker.create({ port: port as unknown as Worker, verbosity });
+  WorkerMessageHandler.initializeFromPort(port);
+
+  return {
+    operators: pdfJs.OPS,
+    open: (bytes) =>
+      pdfJs.getDocument({
+        data: new Uint8Array(bytes),
+        worker,
+        verbosity,
+        CMapReaderFactory: BundledCMaps,
+        // No picture is ever decoded.
+        maxImageSize: 0,
+        // Each default below depends on the platform, and some read globals that a phone lacks.
+        isEvalSupported: false,
+        isImageDecoderSupported: false,
+        isOffscreenCanvasSupported: false,
+        disableFontFace: true,
+        useSystemFonts: false,
+        useWorkerFetch: false,
+        useWasm: false,
+      }),
+  };
+}
+
+let engine: Promise<PdfEngine> | undefined;
+
+export function loadPdfEngine(): Promise<PdfEngine> {
+  return (engine ??= startEngine());
+}
