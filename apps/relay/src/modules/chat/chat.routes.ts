@@ -1,5 +1,7 @@
-import { Router } from 'express';
+import type { Router } from 'express';
+import { contractRoute, type RouteContext } from '../../middleware/contractRoute';
+import { answerQuestion } from './chat.service';
 
-export function chatRoutes(): Router {
-  return Router();
+export function chatRoutes(context: RouteContext): Router {
+  return contractRoute('chat', answerQuestion, context);
 }

@@ -1,0 +1,2 @@
+export { choosePassages } from './choosePassages';
+export { indexPassages, type PassageIndex } from './passageIndex';
