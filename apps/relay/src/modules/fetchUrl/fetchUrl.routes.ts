@@ -1,5 +1,7 @@
-import { Router } from 'express';
+import type { Router } from 'express';
+import { contractRoute, type RouteContext } from '../../middleware/contractRoute';
+import { createFetchUrl, PAGE_LIMITS } from './fetchUrl.service';
 
-export function fetchUrlRoutes(): Router {
-  return Router();
+export function fetchUrlRoutes(context: RouteContext): Router {
+  return contractRoute('fetchUrl', createFetchUrl(PAGE_LIMITS), context);
 }

@@ -1,0 +1,61 @@
+// Small helpers for looking at a parsed page.
+
+export const HEADINGS = 'h1,h2,h3,h4,h5,h6';
+
+const BLOCK_TAGS = new Set(
+  `address article aside blockquote body caption center dd details div dl dt fieldset figcaption
+  figure footer form h1 h2 h3 h4 h5 h6 header hgroup hr legend li main nav ol p pre section summary
+  table tbody td tfoot th thead tr ul`.split(/\s+/),
+);
+
+export function isElement(node: Node): node is Element {
+  return node.nodeType === node.ELEMENT_NODE;
+}
+
+export function isText(node: Node): node is Text {
+  return node.nodeType === node.TEXT_NODE;
+}
+
+export function isBlock(node: Node): boolean {
+  return isElement(node) && BLOCK_TAGS.has(node.localName);
+}
+
+export function all(root: ParentNode, selector: string): Element[] {
+  return [...root.querySelectorAll(selector)];
+}
+
+export function oneLine(text: string): string {
+  return text.replace(/\s+/g, ' ').trim();
+}
+
+export function textOf(node: Node | null | undefined): string {
+  return oneLine(node?.textContent ?? '');
+}
+
+/** The element's classes and id as lower-case words: `photoCredit_x` gives "photo credit x". */
+export function namesOf(element: Element): string {
+  return `${element.getAttribute('class') ?? ''} ${element.getAttribute('id') ?? ''}`
+    .replace(/([a-z])(?=[A-Z])/g, '$1 ')
+    .replace(/[^a-z]+/gi, ' ')
+    .toLowerCase();
+}
+
+export function replaceWithText(element: Element, text: string, tag = 'span'): void {
+  const holder = element.ownerDocument.createElement(tag);
+  holder.textContent = text;
+  element.replaceWith(holder);
+}
+
+/** Puts the element's children in its place. */
+export function unwrap(element: Element): void {
+  while (element.firstChild) element.before(element.firstChild);
+  element.remove();
+}
+
+/** Visits the elements under `root` from the top down, and skips what is inside a removed one. */
+export function removeWhere(root: Element, unwanted: (element: Element) => boolean): void {
+  for (const child of [...root.children]) {
+    if (unwanted(child)) child.remove();
+    else removeWhere(child, unwanted);
+  }
+}
