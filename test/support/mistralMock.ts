@@ -10,7 +10,7 @@ import { listen } from './listen';
 
 export type MockFailure =
   /** An HTTP error whose body echoes the request, as Mistral's may. */
-  | { status: number; retryAfter?: string }
+  | { status: number; retryAfter?: string; type?: string }
   /** Never answers, closes the socket, or answers 200 with the request in place of a reply. */
   | { fault: 'hang' | 'drop' | 'garbage' };
 
@@ -79,7 +79,7 @@ function fail(seen: MockRequest, response: ServerResponse, failure: MockFailure)
   const echo = { detail: [{ type: 'error', loc: ['body'], msg: 'Refused', input: seen.body }] };
   if ('status' in failure) {
     if (failure.retryAfter) response.setHeader('Retry-After', failure.retryAfter);
-    sendJson(seen, response, echo, failure.status);
+    sendJson(seen, response, { ...echo, type: failure.type }, failure.status);
   } else if (failure.fault === 'garbage') sendJson(seen, response, echo);
   else if (failure.fault === 'drop') response.destroy();
 }

@@ -29,12 +29,13 @@ const environmentSchema = z.object({
   MISTRAL_SDK_TELEMETRY: z.never("Must be unset: it exports learners' texts").optional(),
 
   MAX_MODEL_CALLS: limit.default(1_000),
-  MAX_ACTIONS: limit.default(500),
-  MAX_BODY_MEGABYTES: limit.min(11).default(64),
+  MAX_ACTIONS: limit.default(1_000),
+  MAX_BODY_MEGABYTES: limit.default(128),
   INSTALL_REQUESTS_PER_HOUR: limit.default(600),
   ADDRESS_REQUESTS_PER_HOUR: limit.default(6_000),
   DAILY_TOKENS: limit.default(100_000_000),
   DAILY_OCR_PAGES: limit.default(10_000),
+  ADDRESS_SHARE_PERCENT: limit.max(100).default(50),
   REDIS_URL: z.url({ protocol: /^rediss?$/ }).optional(),
 });
 
@@ -53,4 +54,12 @@ export function readConfig(environment: Record<string, string | undefined>): Rel
   if (parsed.success) return parsed.data;
   const faults = parsed.error.issues.map(({ path, message }) => `${path.join('.')}: ${message}.`);
   throw new ConfigError(faults.join('\n'));
+}
+
+/** How much of a limit that everyone shares one address may take, so that it cannot lock others out. */
+export function addressShare(
+  config: RelayConfig,
+  shared: 'MAX_ACTIONS' | 'MAX_BODY_MEGABYTES' | 'DAILY_TOKENS' | 'DAILY_OCR_PAGES',
+): number {
+  return Math.ceil((config[shared] * config.ADDRESS_SHARE_PERCENT) / 100);
 }

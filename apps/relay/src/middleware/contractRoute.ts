@@ -1,30 +1,42 @@
 // Serves one route of the contract, as JSON or as NDJSON lines.
-import { NDJSON, ROUTES, type RequestOf, type RouteName, type StreamLine } from '@gistling/shared';
-import express, { Router } from 'express';
+import { NDJSON, ROUTES, type RouteName, type StreamLine } from '@gistling/shared';
+import { Router } from 'express';
 import { RelayError } from '../RelayError';
-import type { Service } from '../services/job';
+import type { Job, Service } from '../services/job';
 import type { Model } from '../services/model';
+import { addressOf } from './addressOf';
+import { onceOver } from './onceOver';
+import { bodyReader } from './readBody';
 
 /** What every route shares. */
 export interface RouteContext {
-  model: Model;
+  /** The model, metered for the caller at that address. */
+  modelFor: (address: string) => Model;
   timeoutMs: number;
+}
+
+/** Rejects as soon as the signal aborts, even if the work is slow to notice. */
+function untilAborted<Result>(signal: AbortSignal, work: () => Promise<Result>): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    signal.throwIfAborted();
+    signal.addEventListener('abort', () => reject(signal.reason), { once: true });
+    work().then(resolve, reject);
+  });
 }
 
 export function contractRoute<Name extends RouteName>(
   name: Name,
   service: Service<Name>,
-  { model, timeoutMs }: RouteContext,
+  { modelFor, timeoutMs }: RouteContext,
 ): Router {
-  const { path, request: schema } = ROUTES[name];
-  return Router().post(path, express.json({ limit: '11mb' }), async (request, response) => {
-    const body = schema.safeParse(request.body);
-    if (!body.success) throw new RelayError(400, 'bad-request', 'The request was not understood.');
-
+  const readBody = bodyReader(name);
+  return Router().post(ROUTES[name].path, async (request, response) => {
     const abort = new AbortController();
-    const late = new RelayError(504, 'timeout', 'This took too long. Please try again.');
-    const deadline = setTimeout(() => abort.abort(late), timeoutMs);
-    response.on('close', () => {
+    const deadline = setTimeout(() => {
+      abort.abort(new RelayError(504, 'timeout', 'This took too long. Please try again.'));
+    }, timeoutMs);
+    // Also after a failure, which leaves the action's other parts running.
+    onceOver(request, response, () => {
       clearTimeout(deadline);
       abort.abort();
     });
@@ -32,15 +44,21 @@ export function contractRoute<Name extends RouteName>(
     const streams = request.accepts(['json', NDJSON]) === NDJSON;
     const write = (line: StreamLine): void => {
       if (!streams || response.writableEnded) return;
-      if (!response.headersSent) response.type(`${NDJSON}; charset=utf-8`);
+      if (!response.headersSent) {
+        // Unless told otherwise, nginx holds the lines back and may spool them to disk.
+        response.type(`${NDJSON}; charset=utf-8`).set('X-Accel-Buffering', 'no');
+      }
       response.write(`${JSON.stringify(line)}\n`);
     };
-    const result = await service(body.data as RequestOf<Name>, {
-      model,
+    const job: Job = {
+      model: modelFor(addressOf(request)),
       signal: abort.signal,
       onProgress: (progress) => write({ type: 'progress', ...progress }),
       onDelta: (text) => write({ type: 'delta', text }),
-    });
+    };
+
+    const body = await untilAborted(job.signal, () => readBody(request, response));
+    const result = await untilAborted(job.signal, () => service(body, job));
     write({ type: 'result', result });
     if (streams) response.end();
     else response.json(result);

@@ -9,6 +9,7 @@ import type {
   ContentChunk,
   UsageInfo,
 } from '@mistralai/mistralai/models/components';
+import { MistralError } from '@mistralai/mistralai/models/errors';
 import type { ModelCall, ModelReply } from '../model';
 
 function chatRequest(model: string, call: ModelCall): ChatCompletionRequest {
@@ -72,6 +73,15 @@ export async function streamChat(
   return { text, finished, tokens: tokensOf(usage) };
 }
 
+/** Told by the error's type, because a wrong model id is a 400 too and must not pass for a blank page. */
+function isDamagedFile(error: Error): boolean {
+  return (
+    error instanceof MistralError &&
+    error.statusCode === 400 &&
+    /"type":\s*"(invalid_request_file|document_parser_invalid_file)"/.test(error.body)
+  );
+}
+
 export async function recognisePage(
   client: MistralCore,
   model: string,
@@ -89,6 +99,7 @@ export async function recognisePage(
     includeImageBase64: false,
     includeBlocks: false,
   });
-  if (!answer.ok) throw answer.error;
-  return answer.value.pages[0]?.markdown ?? '';
+  if (answer.ok) return answer.value.pages[0]?.markdown ?? '';
+  if (isDamagedFile(answer.error)) return '';
+  throw answer.error;
 }

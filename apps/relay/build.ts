@@ -1,0 +1,47 @@
+// `tsx build.ts [OUT_DIR]` bundles the relay with its libraries, so that it needs only Node to run.
+import { build } from 'esbuild';
+import { cpSync, existsSync, readdirSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { basename, join, resolve } from 'node:path';
+
+/** It starts its threads from files of its own, so it travels as a whole package. */
+const UNBUNDLED = 'piscina';
+
+const root = import.meta.dirname;
+const outdir = resolve(process.argv[2] ?? join(root, 'dist'));
+const workers = readdirSync(join(root, 'src'), { recursive: true, encoding: 'utf8' }).filter(
+  (file) => file.endsWith('.worker.ts'),
+);
+
+await build({
+  absWorkingDir: root,
+  // A worker thread loads a file of its own, which it looks for beside the main one.
+  entryPoints: ['main.ts', ...workers].map((file) => ({
+    in: join('src', file),
+    out: basename(file, '.ts'),
+  })),
+  outdir,
+  outExtension: { '.js': '.mjs' },
+  bundle: true,
+  external: [UNBUNDLED],
+  platform: 'node',
+  target: 'node20',
+  format: 'esm',
+  // The CommonJS libraries in the bundle call `require`.
+  banner: {
+    js: `import { createRequire as createBundleRequire } from 'node:module';
+const require = createBundleRequire(import.meta.url);`,
+  },
+  sourcemap: true,
+  sourcesContent: false,
+  logLevel: 'warning',
+});
+
+const installed = createRequire(import.meta.url)
+  .resolve.paths(UNBUNDLED)
+  ?.map((modules) => join(modules, UNBUNDLED))
+  .find((folder) => existsSync(folder));
+if (!installed) throw new Error(`${UNBUNDLED} is not installed. Run npm ci first.`);
+cpSync(installed, join(outdir, 'node_modules', UNBUNDLED), { recursive: true });
+
+console.log(`Built the relay. Start it with: node ${join(outdir, 'main.mjs')}`);
