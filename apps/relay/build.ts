@@ -1,6 +1,7 @@
-// `tsx build.ts [OUT_DIR]` bundles the relay with its libraries, so that it needs only Node to run.
+// `tsx build.ts [FOLDER]` bundles the relay and its libraries into `dist`, here or in that folder.
+// The result needs only Node to run.
 import { build } from 'esbuild';
-import { cpSync, existsSync, readdirSync } from 'node:fs';
+import { cpSync, existsSync, readdirSync, rmSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { basename, join, resolve } from 'node:path';
 
@@ -8,11 +9,12 @@ import { basename, join, resolve } from 'node:path';
 const UNBUNDLED = 'piscina';
 
 const root = import.meta.dirname;
-const outdir = resolve(process.argv[2] ?? join(root, 'dist'));
+const outdir = resolve(process.argv[2] ?? root, 'dist');
 const workers = readdirSync(join(root, 'src'), { recursive: true, encoding: 'utf8' }).filter(
   (file) => file.endsWith('.worker.ts'),
 );
 
+rmSync(outdir, { recursive: true, force: true });
 await build({
   absWorkingDir: root,
   // A worker thread loads a file of its own, which it looks for beside the main one.
@@ -23,7 +25,10 @@ await build({
   outdir,
   outExtension: { '.js': '.mjs' },
   bundle: true,
-  external: [UNBUNDLED],
+  // Mistral's SDK tries to load its tracing, and goes without where OpenTelemetry is missing.
+  // Splitting keeps that import optional.
+  external: [UNBUNDLED, '@opentelemetry/*'],
+  splitting: true,
   platform: 'node',
   target: 'node20',
   format: 'esm',

@@ -2,6 +2,8 @@
 import { z } from 'zod';
 
 const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
+/** Mistral's SDK reads these by itself, and takes even MISTRAL_DEBUG=false for a yes. */
+const LEAKING_SETTINGS = ['MISTRAL_DEBUG', 'MISTRAL_SDK_TELEMETRY'];
 
 const wholeNumber = z.coerce.number().int().nonnegative();
 const limit = wholeNumber.positive();
@@ -24,9 +26,6 @@ const environmentSchema = z.object({
   MISTRAL_BASE_URL: encryptedUrl.default('https://api.mistral.ai'),
   MISTRAL_CHAT_MODEL: z.string().default('mistral-small-latest'),
   MISTRAL_OCR_MODEL: z.string().default('mistral-ocr-latest'),
-  // Mistral's SDK reads these two by itself, and takes even MISTRAL_DEBUG=false for a yes.
-  MISTRAL_DEBUG: z.never("Must be unset: it logs the key and learners' texts").optional(),
-  MISTRAL_SDK_TELEMETRY: z.never("Must be unset: it exports learners' texts").optional(),
 
   MAX_MODEL_CALLS: limit.default(1_000),
   MAX_ACTIONS: limit.default(1_000),
@@ -46,6 +45,10 @@ export class ConfigError extends Error {}
 
 /** A blank setting counts as unset. Only the entry that uses Mistral needs the key. */
 export function readConfig(environment: Record<string, string | undefined>): RelayConfig {
+  const leaking = LEAKING_SETTINGS.find((name) => environment[name]);
+  if (leaking)
+    throw new ConfigError(`${leaking}: Must be unset, since it records learners' texts.`);
+
   const given = Object.entries(environment).map(([name, value]) => [
     name,
     value?.trim() || undefined,

@@ -12,5 +12,5 @@ export function onceOver({ socket }: Request, response: Response, callback: () =
   };
   response.once('close', finish);
   // A response that waits behind another on the same connection is never told of a hang-up.
-  socket.once('close', finish);
+  socket.setMaxListeners(Infinity).once('close', finish);
 }

@@ -1,5 +1,7 @@
-import { Router } from 'express';
+import type { Router } from 'express';
+import { contractRoute, type RouteContext } from '../../middleware/contractRoute';
+import { recognisePages } from './ocr.service';
 
-export function ocrRoutes(): Router {
-  return Router();
+export function ocrRoutes(context: RouteContext): Router {
+  return contractRoute('ocr', recognisePages, context);
 }
