@@ -29,15 +29,29 @@ function swapsTwoTerms(a: string[], b: string[]): boolean {
   return a.length === b.length && a.filter((term, index) => term !== b[index]).length === 2;
 }
 
-/** Whether two question prompts or card fronts ask the same thing in nearly the same words. */
-export function isNearDuplicate(a: string, b: string): boolean {
-  const [termsA, termsB] = [termsOf(a), termsOf(b)];
-  if (swapsTwoTerms(termsA, termsB)) return false;
-  const [setA, setB] = [new Set(termsA), new Set(termsB)];
-  const [fewer, more] = setA.size <= setB.size ? [setA, setB] : [setB, setA];
+/** A text prepared once, for comparing with many others. */
+export interface Wording {
+  terms: string[];
+  distinct: Set<string>;
+}
+
+export function wordingOf(text: string): Wording {
+  const terms = termsOf(text);
+  return { terms, distinct: new Set(terms) };
+}
+
+export function isSameWording(a: Wording, b: Wording): boolean {
+  const [{ distinct: fewer }, { distinct: more }] =
+    a.distinct.size <= b.distinct.size ? [a, b] : [b, a];
   return (
     fewer.size >= more.size * SHARED_TERMS &&
     [...fewer].every((term) => more.has(term)) &&
-    [...more].every((term) => fewer.has(term) || !DECISIVE.test(term))
+    [...more].every((term) => fewer.has(term) || !DECISIVE.test(term)) &&
+    !swapsTwoTerms(a.terms, b.terms)
   );
+}
+
+/** Whether two question prompts or card fronts ask the same thing in nearly the same words. */
+export function isNearDuplicate(a: string, b: string): boolean {
+  return isSameWording(wordingOf(a), wordingOf(b));
 }

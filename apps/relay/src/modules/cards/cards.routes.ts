@@ -1,5 +1,7 @@
-import { Router } from 'express';
+import type { Router } from 'express';
+import { contractRoute, type RouteContext } from '../../middleware/contractRoute';
+import { makeCards } from './cards.service';
 
-export function cardsRoutes(): Router {
-  return Router();
+export function cardsRoutes(context: RouteContext): Router {
+  return contractRoute('cards', makeCards, context);
 }

@@ -1,5 +1,7 @@
-import { Router } from 'express';
+import type { Router } from 'express';
+import { contractRoute, type RouteContext } from '../../middleware/contractRoute';
+import { makeQuiz } from './quiz.service';
 
-export function quizRoutes(): Router {
-  return Router();
+export function quizRoutes(context: RouteContext): Router {
+  return contractRoute('quiz', makeQuiz, context);
 }

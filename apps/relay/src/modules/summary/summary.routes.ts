@@ -1,5 +1,7 @@
-import { Router } from 'express';
+import type { Router } from 'express';
+import { contractRoute, type RouteContext } from '../../middleware/contractRoute';
+import { summarise } from './summary.service';
 
-export function summaryRoutes(): Router {
-  return Router();
+export function summaryRoutes(context: RouteContext): Router {
+  return contractRoute('summary', summarise, context);
 }

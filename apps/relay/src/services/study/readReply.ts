@@ -1,0 +1,38 @@
+// Reads whatever is whole in a model's JSON, though the reply be cut off, fenced or malformed.
+
+const STRING = /"(?:[^"\\]|\\[^])*"/.source;
+// Lookaheads, so that a match spoilt by a stray quotation mark does not swallow the next one.
+const FLAT_OBJECT = new RegExp(`(?=(\\{\\s*${STRING}(?:[^{}"]|${STRING})*\\}))`, 'g');
+const FIELD = new RegExp(
+  `"(\\w+)"\\s*:\\s*(?=(${STRING}|\\[(?:[^[\\]"]|${STRING})*\\])\\s*(?:\\}|$|,\\s*(?:["}]|$)))`,
+  'g',
+);
+const STRING_OR_LAST_COMMA = new RegExp(`(${STRING})|,(?=\\s*[}\\]])`, 'g');
+
+/** JSON's own escapes. It would also read \frac, \theta, \beta, \rho and \nu as control codes. */
+const ESCAPE_OR_BACKSLASH =
+  /(\\(?:["\\/]|u[\da-fA-F]{4}|[rt](?![a-z])|n(?!(?:u|e[qg]|e(?![.)])|i(?![.)])|abla|ot|otin|mid|[lg]eq|exists)(?!\p{L}))(?:\\t(?!heta|imes|ext))*))|\\(')?/gu;
+
+function mendString(json: string): string {
+  return json
+    .replace(ESCAPE_OR_BACKSLASH, (_, escape?: string, quote?: string) => escape ?? quote ?? '\\\\')
+    .replace(/\p{Cc}/gu, '\\n');
+}
+
+function parse(json: string): unknown {
+  try {
+    return JSON.parse(json.replace(STRING_OR_LAST_COMMA, (_, string = '') => mendString(string)));
+  } catch {
+    return undefined;
+  }
+}
+
+/** The reply's innermost objects that were written to their end. */
+export function wholeObjects(reply: string): unknown[] {
+  return [...reply.matchAll(FLAT_OBJECT)].flatMap(([, json = '']) => parse(json) ?? []);
+}
+
+/** The reply's strings and flat lists that were written to their end, by name. */
+export function wholeFields(reply: string): Map<string, unknown> {
+  return new Map([...reply.matchAll(FIELD)].map(([, name = '', json = '']) => [name, parse(json)]));
+}
