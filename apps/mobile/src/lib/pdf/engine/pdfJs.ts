@@ -7,7 +7,7 @@ type Listener = (event: { data: unknown }) => void;
 export interface PdfEngine {
   /** Leaves `bytes` as they are. Destroy the task when done. */
   open: (bytes: Uint8Array) => PDFDocumentLoadingTask;
-  operators: PdfJs['OPS'];
+  library: PdfJs;
 }
 
 /**
@@ -56,7 +56,7 @@ async function startEngine(): Promise<PdfEngine> {
   WorkerMessageHandler.initializeFromPort(port);
 
   return {
-    operators: pdfJs.OPS,
+    library: pdfJs,
     open: (bytes) =>
       pdfJs.getDocument({
         data: new Uint8Array(bytes),

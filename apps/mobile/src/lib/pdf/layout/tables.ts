@@ -1,0 +1,82 @@
+// Finds the tables among the pieces that stand side by side, and writes them row by row.
+import { areLevel, overlapOf, spanOf, usualSize, type Line, type Span } from '../geometry';
+import { shareOf, stretchesOf } from '../lists';
+import { isProse } from './columns';
+import type { Piece } from './readingOrder';
+
+type Cell = Line[];
+/** Rows of cells. An empty cell holds no lines. */
+export type Table = Cell[][];
+
+const MOST_CELL_LINES = 14;
+
+function linesOf(piece: Piece): Line[] {
+  return Array.isArray(piece) ? piece.flat().flatMap(linesOf) : [piece];
+}
+
+/** Null for a line, and for columns of text. */
+function cellsOf(piece: Piece): Cell[] | null {
+  if (!Array.isArray(piece)) return null;
+  const cells = piece.map((side) => side.flatMap(linesOf));
+  return cells.some((cell) => cell.length > MOST_CELL_LINES) ? null : cells;
+}
+
+function guttersOf(row: Cell[]): Span[] {
+  const spans = row.map(spanOf);
+  return spans
+    .slice(1)
+    .map((span, index) => ({ left: spans[index]?.right ?? 0, right: span.left }));
+}
+
+function shareGutter(row: Cell[], above: Cell[]): boolean {
+  const gutters = guttersOf(above);
+  return guttersOf(row).some((gutter) => gutters.some((other) => overlapOf(gutter, other) > 0));
+}
+
+/** Gives a short row its empty cells, so that no value slips under the wrong heading. */
+function withEmptyCells(rows: Table): Table {
+  const most = rows.reduce((count, row) => Math.max(count, row.length), 0);
+  const full = rows.filter((row) => row.length === most);
+  const columns = Array.from({ length: most }, (_, index) =>
+    spanOf(full.flatMap((row) => row[index] ?? [])),
+  );
+  return rows.map((row) => {
+    if (row.length === most) return row;
+    const filled: Cell[] = [];
+    row.forEach((cell, index) => {
+      const span = spanOf(cell);
+      const overlaps = columns.map((column) => Math.min(0, overlapOf(column, span)));
+      const column = Math.min(overlaps.indexOf(Math.max(...overlaps)), most - row.length + index);
+      while (filled.length < column) filled.push([]);
+      filled.push(cell);
+    });
+    return filled;
+  });
+}
+
+function isTable(rows: Table): boolean {
+  // Aligned equations are no table, and a bar between their parts would change their meaning.
+  const isFormula = (row: Cell[]) => row.flat().some(({ text }) => /[=⇒⇔→↦∈⊆|]/.test(text));
+  return rows.length > 1 && shareOf(rows, isFormula) < 0.7 && !rows.flat().every(isProse);
+}
+
+/** A row that is part of no table is either one line with wide gaps, or columns. */
+function unfold(piece: Piece): (Line | Table)[] {
+  if (!Array.isArray(piece)) return [piece];
+  const lines = linesOf(piece);
+  const [first] = lines;
+  if (!first || !lines.every((line) => areLevel(line, first))) return piece.flatMap(findTables);
+  const text = lines.map((line) => line.text).join(' ');
+  return [{ ...first, ...spanOf(lines), size: usualSize(lines), text }];
+}
+
+export function findTables(pieces: Piece[]): (Line | Table)[] {
+  const candidates = pieces.map((piece) => ({ piece, cells: cellsOf(piece) }));
+  return stretchesOf(
+    candidates,
+    (row, above) => !!row.cells && !!above.cells && shareGutter(row.cells, above.cells),
+  ).flatMap((stretch) => {
+    const rows = stretch.map(({ cells }) => cells ?? []);
+    return isTable(rows) ? [withEmptyCells(rows)] : stretch.flatMap(({ piece }) => unfold(piece));
+  });
+}

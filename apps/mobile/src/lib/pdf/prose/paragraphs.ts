@@ -1,0 +1,108 @@
+// Groups a page's lines into paragraphs and list items.
+import { areSameSize, centreOf, isUnder, spanOf, widthOf, type Line, type Span } from '../geometry';
+import { STARTS_LIST_ITEM, STARTS_WITH_BULLET } from '../lines/listMarkers';
+import { UNSPACED } from '../lines/spell';
+import { groupBy, lastOf, stretchesOf, type Filled } from '../lists';
+
+export interface Paragraph {
+  lines: Filled<Line>;
+  /** Nothing stands close above it, so it may be the rest of an earlier paragraph. */
+  startsColumn: boolean;
+  /** It stops in mid-sentence, on a full line, with nothing of its kind close beneath. */
+  isCutOff: boolean;
+}
+
+/** The usual distance from one baseline to the next, for a line of that size. */
+export type LinePitch = (line: Line) => number;
+
+/** Double spacing, in ems. */
+const WIDEST_PITCH = 2.9;
+const NEARBY_LINES = 5;
+
+const endsSentence = ({ text }: Line) => /[.!?:。！？：؟][)"”’»」\]⁰¹²³⁴-⁹]*$/.test(text.slice(-6));
+export const startsInLowerCase = ({ text }: Line): boolean => /^\p{Ll}/u.test(text);
+
+/** `lines` are all the document's, in reading order. */
+export function measureLinePitch(lines: Line[]): LinePitch {
+  const steps = lines.flatMap((line, index) => {
+    const next = lines[index + 1];
+    const wraps =
+      next &&
+      isUnder(next, line, WIDEST_PITCH) &&
+      widthOf(line) > 10 * line.size &&
+      !endsSentence(line);
+    return wraps ? { size: Math.round(line.size), pitch: next.baseline - line.baseline } : [];
+  });
+  const pitches = new Map<number, number | undefined>();
+  for (const [size, ofSize] of groupBy(steps, (step) => step.size)) {
+    ofSize.sort((a, b) => a.pitch - b.pitch);
+    if (ofSize.length > 1) pitches.set(size, ofSize[Math.floor((ofSize.length - 1) / 2)]?.pitch);
+  }
+  return (line) => pitches.get(Math.round(line.size)) ?? 1.35 * line.size;
+}
+
+/** Whether the first word of `next` would have fitted at the end of `line`. */
+function endsEarly(line: Line, next: Line, column: Span): boolean {
+  const letters = UNSPACED.test(next.text.charAt(0)) ? 1 : `${next.text} `.indexOf(' ');
+  const wordWidth = (widthOf(next) * letters) / next.text.length;
+  return column.right - line.right > 1.2 * wordWidth + line.size;
+}
+
+function continuesParagraph(line: Line, paragraph: Filled<Line>, column: Span, pitch: number) {
+  const above = lastOf(paragraph);
+  const isInList = STARTS_LIST_ITEM.test(paragraph[0].text);
+  const isShort = endsEarly(above, line, column);
+  const isClosed = endsSentence(above);
+  const indent = (line.left - above.left) / line.size;
+  const spacing = (line.baseline - above.baseline) / pitch;
+
+  if (STARTS_WITH_BULLET.test(line.text)) return false;
+  // A wrapped sentence can put "3." or a dash at the start of a line too.
+  if (STARTS_LIST_ITEM.test(line.text) && (isShort || isClosed || (isInList && indent < 0.5)))
+    return false;
+  if (
+    !isClosed &&
+    startsInLowerCase(line) &&
+    widthOf(above) > Math.max(0.6 * widthOf(column), 8 * above.size)
+  )
+    return spacing < 1.7 && Math.abs(Math.log(line.size / above.size)) < 0.3;
+  if (spacing > 1.2 || !areSameSize(above, line)) return false;
+
+  const isCentred =
+    Math.abs(indent) > 0.5 && Math.abs(centreOf(line) - centreOf(above)) < 0.1 * line.size;
+  if (isCentred) return !isClosed;
+  if (isShort || widthOf(column) < 8 * line.size) return false;
+  if (indent > 0.6) return !isClosed || paragraph.length === 1;
+  return indent > -0.6 || paragraph.length === 1 || (!isClosed && !/\d$/.test(above.text));
+}
+
+/** `lines` follow each other in reading order on one page. */
+export function paragraphsOf(lines: Line[], pitchOf: LinePitch): Paragraph[] {
+  const stacks = stretchesOf(
+    lines,
+    (line, above) => line.angle === above.angle && isUnder(line, above, 2 * WIDEST_PITCH),
+  );
+  return stacks.flatMap((stack) => {
+    const columnAt = (index: number) =>
+      spanOf(stack.slice(Math.max(0, index - NEARBY_LINES), index + NEARBY_LINES));
+    let at = 0;
+    const groups = stretchesOf(stack, (line, above, paragraph) =>
+      continuesParagraph(line, paragraph, columnAt((at += 1)), pitchOf(above)),
+    );
+
+    let end = 0;
+    return groups.map((group, index) => {
+      const last = lastOf(group);
+      const before = groups[index - 1];
+      const after = groups[index + 1];
+      const column = columnAt((end += group.length));
+      const isFull =
+        widthOf(last) > 8 * last.size && column.right - last.right < 0.25 * widthOf(column);
+      return {
+        lines: group,
+        startsColumn: !before || !areSameSize(lastOf(before), group[0]),
+        isCutOff: isFull && !endsSentence(last) && (!after || !areSameSize(last, after[0])),
+      };
+    });
+  });
+}
