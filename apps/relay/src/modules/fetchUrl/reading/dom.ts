@@ -40,6 +40,28 @@ export function namesOf(element: Element): string {
     .toLowerCase();
 }
 
+/** The nearest sibling that is an element or holds more than white space. */
+export function neighbour(node: Node, side: 'previousSibling' | 'nextSibling'): Node | null {
+  let next = node[side];
+  while (next && !isElement(next) && !(isText(next) && next.data.trim())) next = next[side];
+  return next;
+}
+
+/** Whether words stand right beside the element, so that removing it would cut into a sentence. */
+export function isInSentence(element: Element): boolean {
+  if (isBlock(element)) return false;
+  const sides = [neighbour(element, 'previousSibling'), neighbour(element, 'nextSibling')];
+  if (sides.some((node) => node && isText(node) && /[\p{L}\p{N}]/u.test(node.data))) return true;
+  return element.parentElement !== null && isInSentence(element.parentElement);
+}
+
+/** The share of the element's text that is inside links. */
+export function linkShare(element: Element): number {
+  if (element.localName === 'a' && element.hasAttribute('href')) return 1;
+  const linked = all(element, 'a[href]').reduce((sum, link) => sum + textOf(link).length, 0);
+  return linked && linked / textOf(element).length;
+}
+
 export function replaceWithText(element: Element, text: string, tag = 'span'): void {
   const holder = element.ownerDocument.createElement(tag);
   holder.textContent = text;

@@ -4,15 +4,14 @@ import { decodeBuffer } from 'encoding-sniffer';
 import { parseHTML } from 'linkedom';
 import { parse, serialize } from 'parse5';
 import type { Cause } from '../refusal';
-import { removeClutter, removeNonText } from './clutter';
+import { removeNonText } from './content/clutter';
+import { mainText } from './content/mainText';
+import { removeCookieNotices, wallIn } from './content/walls';
 import { oneLine } from './dom';
 import { flattenFormulas } from './formulas/flattenFormulas';
 import { flattenRaisedText } from './formulas/raisedText';
-import { mainText } from './mainText';
 import { plainParagraphs } from './plainPage';
 import { titleOf } from './title';
-import { removeCookieNotices, wallIn } from './walls';
-import { paragraphsOf } from './writeText';
 
 export interface PageSource {
   bytes: Uint8Array;
@@ -46,9 +45,7 @@ function readHtml(html: string, host: string): Reading {
   flattenRaisedText(document.body);
   const title = titleOf(document, host);
   const hadNotice = removeCookieNotices(document.body);
-  removeClutter(document.body);
-  const main = mainText(document);
-  const paragraphs = main ? paragraphsOf(main) : [];
+  const paragraphs = mainText(document, title);
   const wall = wallIn(paragraphs);
   return wall ? { refused: wall } : checked(title, paragraphs, hadNotice ? 'consent' : 'too-short');
 }

@@ -1,5 +1,4 @@
 // The page's own title, without the name of its site.
-import { countWords } from '@gistling/shared';
 import { all, oneLine, textOf } from './dom';
 
 // Chinese and Japanese titles set their separators without spaces.
@@ -20,9 +19,14 @@ function meta(document: Document, name: string): string {
   return oneLine(tag?.getAttribute('content') ?? '');
 }
 
-function leadsHome(heading: Element): boolean {
+/** The other page to which the heading leads, if any. */
+function linkOf(heading: Element): string {
   const link = heading.querySelector('a') ?? heading.closest('a');
-  return HOME_LINK.test(link?.getAttribute('href') ?? '');
+  return link?.getAttribute('href')?.replace(/^#.*/, '') ?? '';
+}
+
+function isShort(name: string): boolean {
+  return name.split(' ').length <= LONGEST_SITE_NAME_WORDS;
 }
 
 function withoutSiteName(title: string, isSiteName: (text: string) => boolean): string {
@@ -33,41 +37,54 @@ function withoutSiteName(title: string, isSiteName: (text: string) => boolean): 
   if (site === 0) return parts.slice(2).join('');
   if (site > 0) return parts.slice(0, site - 1).join('');
   const [separator = '', last = ''] = parts.slice(-2);
-  const looksLikeSite =
-    /[|｜_]/.test(separator) || last.split(' ').length <= LONGEST_SITE_NAME_WORDS;
+  const looksLikeSite = /[|｜_]/.test(separator) || isShort(last);
   return looksLikeSite ? parts.slice(0, -2).join('') : title;
+}
+
+/** Each run of parts from the title's start, and each up to its end. */
+function partRuns(title: string): { leading: string[]; trailing: string[] } {
+  const parts = title.split(SEPARATOR, 15).map(comparable);
+  return {
+    leading: parts.map((_, place) => parts.slice(0, place + 1).join('')),
+    trailing: parts.map((_, place) => parts.slice(place).join('')),
+  };
+}
+
+/** A heading that the declared title repeats shows exactly where the site's name begins. */
+function repeatedHeading(title: string, headings: Element[]): Element | undefined {
+  const { leading, trailing } = partRuns(title);
+  const whole = comparable(title).length;
+  // A site's name is more often at the end, and more often the shorter part.
+  const runs = new Set([...leading, ...trailing.filter((run) => run.length > whole / 2)]);
+  const repeated = headings.filter((heading) => runs.has(comparable(textOf(heading))));
+  return (
+    repeated
+      .sort((a, b) => textOf(b).length - textOf(a).length)
+      .find((heading) => !linkOf(heading)) ?? repeated[0]
+  );
 }
 
 /** Empty if the page names none. */
 export function titleOf(document: Document, host: string): string {
-  const headings = all(document, 'h1,h2').slice(0, 100);
+  const headings = all(document, 'h1,h2')
+    .slice(0, 100)
+    .filter((heading) => comparable(textOf(heading)));
+  const logos = headings.filter((heading) => HOME_LINK.test(linkOf(heading)));
   const siteNames = [
     ...[meta(document, 'og:site_name'), meta(document, 'application-name')],
     ...[host.replace(/^www\./, ''), ...host.split('.').slice(-2, -1)],
-    ...headings.filter(leadsHome).map(textOf),
-  ].map(comparable);
-  const isSiteName = (text: string): boolean =>
-    countWords(text) > 0 && siteNames.includes(comparable(text));
+    ...logos.map(textOf),
+  ]
+    .filter((name) => name && isShort(name))
+    .map(comparable);
+  const isSiteName = (text: string): boolean => siteNames.includes(comparable(text));
 
   const declared = [meta(document, 'og:title'), textOf(document.querySelector('title'))].filter(
     (title) => title && !isSiteName(title),
   );
-  const own = headings.filter((h) => countWords(textOf(h)) > 0 && !isSiteName(textOf(h)));
-  const topLevel = own.filter((heading) => heading.localName === 'h1').map(textOf);
-
-  // A heading that the declared title repeats shows exactly where the site's name begins.
-  const spans = new Set(declared.flatMap(partSpans));
-  const repeated = topLevel.filter((heading) => spans.has(comparable(heading)));
-  const longest = repeated.sort((a, b) => b.length - a.length)[0];
-  return longest ?? withoutSiteName(declared[0] ?? topLevel[0] ?? textOf(own[0]), isSiteName);
-}
-
-/** Each part of the title, and each run of parts from its start or up to its end. */
-function partSpans(title: string): string[] {
-  const parts = title.split(SEPARATOR, 15).map(comparable);
-  return parts.flatMap((part, place) => [
-    part,
-    parts.slice(0, place + 1).join(''),
-    parts.slice(place).join(''),
-  ]);
+  const own = headings.filter((heading) => !isSiteName(textOf(heading)));
+  const repeated = declared.map((title) => repeatedHeading(title, own)).find(Boolean);
+  return declared[0] && !repeated
+    ? withoutSiteName(declared[0], isSiteName)
+    : textOf(repeated ?? own[0]);
 }

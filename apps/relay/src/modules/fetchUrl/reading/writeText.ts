@@ -33,11 +33,22 @@ function listLines(list: Element): string[] {
   });
 }
 
+/** Text with its white space as it is. Highlighters end a line with a break, a block or a newline. */
+export function codeOf(node: Node): string {
+  if (isText(node)) return node.data.replace(INVISIBLE, '');
+  const code = [...node.childNodes].map(codeOf).join('');
+  return (node.nodeName === 'BR' || isBlock(node)) && !code.endsWith('\n') ? `${code}\n` : code;
+}
+
 /** The lines of an element that is laid out as a whole, or null for any other. */
 function linesOf(element: Element): string[] | null {
   switch (element.localName) {
     case 'pre':
-      return [(element.textContent ?? '').replace(/^\s*\n/, '').trimEnd()];
+      return [
+        codeOf(element)
+          .replace(/^\s*\n/, '')
+          .trimEnd(),
+      ];
     case 'ul':
     case 'ol':
       return listLines(element);

@@ -1,11 +1,14 @@
 // Puts each formula into the page once, as plain text. Sites give most of them two or three times:
 // as source, as MathML for screen readers, and as a drawing.
 import { plainFormulas } from '@gistling/shared';
-import { all, isElement, isText, replaceWithText, textOf } from '../dom';
-import { latexText } from './latexText';
+import { all, isBlock, isElement, isText, neighbour, replaceWithText, textOf } from '../dom';
+import { latexText, literal, withoutLabels } from './latexText';
+import { mathmlOfDrawing } from './mathjax';
 import { mathmlToLatex } from './mathml';
 
 const RENDERINGS = '.katex,mjx-container,.mwe-math-element,.MathJax,.MathJax_SVG,.MathJax_CHTML';
+const DRAWINGS = '.vlist,mjx-math,svg';
+const UNREAD_FORMULA = '[formula]';
 const SOURCE_ATTRIBUTES = ['data-tex', 'data-latex', 'data-math', 'data-formula'];
 const FORMULAS = [
   `${RENDERINGS},math,m\\:math,mml\\:math,script[type^="math/tex"],img[alt]`,
@@ -37,23 +40,23 @@ function latexOf(formula: Element): string | null {
   // MathML comes before the source, since the author's own macros are spelled out in it.
   const math = /^(?:\w+:)?math$/.test(formula.localName)
     ? formula
-    : (formula.querySelector('math') ?? formula.querySelector('mjx-math,[data-mml-node="math"]'));
+    : (formula.querySelector('math') ?? mathmlOfDrawing(formula));
   if (math) return mathmlToLatex(math) || math.getAttribute('alttext');
-  return SOURCE_ATTRIBUTES.map((name) => formula.getAttribute(name)).find(Boolean) ?? null;
+  const source = SOURCE_ATTRIBUTES.map((name) => formula.getAttribute(name)).find(Boolean);
+  // On a container, such an attribute is a switch for the page's scripts.
+  if (source && !formula.querySelector('p')) return source;
+  if (!formula.matches(RENDERINGS)) return null;
+  // Read as it stands, a drawing would turn ½ into 21. A gap that shows is the lesser harm.
+  return formula.querySelector(DRAWINGS) ? UNREAD_FORMULA : literal(textOf(formula));
 }
 
 /** The formula with the wrappers that hide it and the picture that stands in for it. */
 function withStandIns(formula: Element): Element {
-  const parent = formula.parentElement;
-  const isWrapper =
-    (parent?.localName === 'span' || parent?.localName === 'div') &&
-    [formula.previousSibling?.previousSibling, formula.nextSibling?.nextSibling?.nextSibling].every(
-      (far) => !far || (isText(far) && !textOf(far)),
-    ) &&
-    [...parent.childNodes].every(
-      (node) => node === formula || (isElement(node) ? node.localName === 'img' : !textOf(node)),
-    );
-  return isWrapper && formula.localName !== 'img' ? withStandIns(parent) : formula;
+  const next = neighbour(formula, 'nextSibling');
+  const last = next?.nodeName === 'IMG' ? next : formula;
+  const isAlone = !neighbour(formula, 'previousSibling') && !neighbour(last, 'nextSibling');
+  const wrapper = isAlone && formula.localName !== 'img' ? formula.parentElement : null;
+  return wrapper?.matches('span,div') ? withStandIns(wrapper) : formula;
 }
 
 function flattenMarkedFormulas(body: Element): void {
@@ -65,8 +68,10 @@ function flattenMarkedFormulas(body: Element): void {
   for (const formula of all(body, FORMULAS)) {
     const latex = formula.isConnected ? latexOf(formula) : null;
     if (!latex) continue;
-    const displayed = formula.matches(DISPLAYED) || formula.querySelector(DISPLAYED);
-    replaceWithText(withStandIns(formula), latexText(latex), displayed ? 'p' : 'span');
+    const whole = withStandIns(formula);
+    const displayed =
+      isBlock(whole) || formula.matches(DISPLAYED) || formula.querySelector(DISPLAYED);
+    replaceWithText(whole, latexText(latex), displayed ? 'p' : 'span');
   }
   // Pandoc and Markdown renderers leave the source, without delimiters, for a script to typeset.
   for (const source of all(body, '.math.inline,.math.display,.language-math')) {
@@ -100,7 +105,9 @@ function flattenTypedFormulas(element: Element, delimiter: RegExp): void {
     if (!isText(node) || !(delimiter.test(node.data) || node.data.includes('\\begin{'))) continue;
     joinBrokenFormula(node);
     node.data = plainFormulas(
-      node.data.replace(MACRO_DEFINITIONS, '').replace(BARE_ENVIRONMENT, (latex) => `$$${latex}$$`),
+      withoutLabels(node.data)
+        .replace(MACRO_DEFINITIONS, '')
+        .replace(BARE_ENVIRONMENT, (latex) => `$$${latex}$$`),
     );
   }
 }

@@ -1,7 +1,7 @@
 // Cookie notices and other walls, told apart from pages that teach about cookies or consent.
 import { countWords } from '@gistling/shared';
-import { all, namesOf, textOf } from './dom';
-import { paragraphsOf } from './writeText';
+import { all, namesOf, textOf } from '../dom';
+import { paragraphsOf } from '../writeText';
 
 const LONGEST_NOTICE_WORDS = 800;
 const LONGEST_BARRIER_WORDS = 160;
