@@ -14,9 +14,9 @@ export interface FileStore {
   list(folder: string): Promise<string[]>;
   /** Removes a file or a whole folder, if it is there. */
   remove(path: string): Promise<void>;
-  /** Reads a copy that a picker or the image encoder made outside the store, and deletes it. */
-  takeTemporary(uri: string): Promise<Uint8Array>;
-  /** Deletes any such copies that are left, and exported files. */
+  /** Reads a copy that a picker or the image encoder made outside the store. */
+  readTemporary(uri: string): Promise<Uint8Array>;
+  /** Deletes all such copies, and exported files. */
   clearTemporary(): Promise<void>;
 }
 
@@ -46,14 +46,18 @@ export interface PdfViewerProps {
   onError: () => void;
 }
 
-export interface Services {
+/** What the device itself provides. */
+export interface DeviceServices {
   connect(): Promise<SqlConnection>;
-  relay: RelayClient;
-  /** Null until store billing is plugged in; purchases are then unavailable. */
-  createBilling: ((database: Database) => Billing) | null;
   files: FileStore;
   camera: CameraAccess;
   connectivity: Connectivity;
   shareTextFile(name: string, content: string): Promise<void>;
   PdfViewer: ComponentType<PdfViewerProps>;
+}
+
+export interface Services extends DeviceServices {
+  relay: RelayClient;
+  /** Null until store billing is plugged in; purchases are then unavailable. */
+  createBilling: ((database: Database) => Billing) | null;
 }

@@ -2,14 +2,19 @@
 import { combineSlices, configureStore, type Store } from '@reduxjs/toolkit';
 import { useSelector } from 'react-redux';
 import { progressSlice } from '../features/actions/progressSlice';
+import { sessionSlice } from '../features/cards/sessionSlice';
 import { toastSlice } from '../features/toast/toastSlice';
 
-const reducer = combineSlices(progressSlice, toastSlice);
+const reducer = combineSlices(progressSlice, sessionSlice, toastSlice);
 
 export type LiveState = ReturnType<typeof reducer>;
 
 export function createStore(): Store<LiveState> {
-  return configureStore({ reducer });
+  // Nothing here is persisted, so a card's dates may stay dates.
+  return configureStore({
+    reducer,
+    middleware: (defaults) => defaults({ serializableCheck: false }),
+  });
 }
 
 export const useStoreValue = useSelector.withTypes<LiveState>();

@@ -1,5 +1,5 @@
 // Every colour, size and text style of the app.
-import type { TextStyle, ViewStyle } from 'react-native';
+import { Platform, type TextStyle, type ViewStyle } from 'react-native';
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const corner = { small: 8, medium: 16, large: 24, pill: 999 } as const;
@@ -13,6 +13,7 @@ export const typeface = {
   regular: 'NunitoSans_400Regular',
   italic: 'NunitoSans_400Regular_Italic',
   bold: 'NunitoSans_700Bold',
+  code: Platform.select({ ios: 'Menlo', default: 'monospace' }),
 } as const;
 
 export const textStyles = {

@@ -28,7 +28,7 @@ export interface Action<Result> {
   /** Whether a failure earns one automatic, free second try. */
   retryOnceIf?(error: unknown): boolean;
   /** Runs in the same transaction as the charge. */
-  save(sql: Sql, result: Result): Promise<void>;
+  save?(sql: Sql, result: Result): Promise<void>;
 }
 
 /** `held`: it never started, for want of consent, a connection or allowance, or as a double tap. */

@@ -93,7 +93,7 @@ export function createGate(parts: GateParts): Gate {
       await database.write(async (sql) => {
         run.reserved = false;
         if (run.cancelled) return;
-        await action.save(sql, result);
+        await action.save?.(sql, result);
         if (!action.free) await chargeOneAction(sql);
       });
     } catch (error) {

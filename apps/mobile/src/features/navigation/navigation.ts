@@ -1,6 +1,7 @@
 // The moves between screens that more than one place makes.
 import type { TextRange } from '@gistling/shared';
 import { router } from 'expo-router';
+import { CommonActions, type NavigationAction } from 'expo-router/react-navigation';
 
 /** Back, or to the Library where a link opened this screen directly. */
 export function goBack(): void {
@@ -18,7 +19,7 @@ export function openDocument(id: string): void {
 
 /** Opens the Text tab at a passage. Unlike a tap on a tab, this is a step that Back undoes. */
 export function showInText(id: string, { start, end }: TextRange): void {
-  router.navigate({ pathname: '/document/[id]', params: { id, start, end } });
+  router.navigate({ pathname: '/document/[id]', params: { id, start, end, visit: Date.now() } });
 }
 
 export function openPremium(reason?: 'limit'): void {
@@ -27,4 +28,12 @@ export function openPremium(reason?: 'limit'): void {
 
 export function openAiExplanation(): void {
   router.navigate('/ai-processing');
+}
+
+/** After an import: the new document over the Library, with the import's screens gone. */
+export function libraryThenDocument(id: string): NavigationAction {
+  return CommonActions.reset({
+    index: 1,
+    routes: [{ name: 'index' }, { name: 'document/[id]', params: { id } }],
+  });
 }

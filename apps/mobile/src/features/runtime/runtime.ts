@@ -2,12 +2,12 @@ import type { Store } from '@reduxjs/toolkit';
 import type { QueryClient } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 import type { Database } from '../../lib/db/database';
-import type { Billing, Services } from '../../lib/services';
+import type { Billing, DeviceServices } from '../../lib/services';
 import type { LiveState } from '../../store/store';
 import type { Gate } from '../actions/gate';
 
 /** The started app, as features see it. The relay client is left out: only the gate holds it. */
-export interface Runtime extends Omit<Services, 'connect' | 'relay' | 'createBilling'> {
+export interface Runtime extends Omit<DeviceServices, 'connect'> {
   database: Database;
   billing: Billing | null;
   gate: Gate;

@@ -3,6 +3,7 @@ import { openDatabase } from '../../lib/db/database';
 import type { Services } from '../../lib/services';
 import { createStore } from '../../store/store';
 import { createGate, type GatePrompts } from '../actions/gate';
+import { failUnanswered } from '../chat/chatSql';
 import { failInterruptedRequests } from '../privacy/sentLogSql';
 import { ensureSettings } from '../settings/settingsSql';
 import { SETTINGS_QUERY } from '../settings/useSettings';
@@ -19,6 +20,7 @@ export async function startRuntime(services: Services, prompts: GatePrompts): Pr
   await database.write(async (sql) => {
     await ensureSettings(sql);
     await failInterruptedRequests(sql);
+    await failUnanswered(sql);
   });
   await queryClient.fetchQuery({
     ...storedQueryOptions(database, SETTINGS_QUERY),

@@ -37,3 +37,21 @@ export function refreshReadersOf(client: QueryClient, changed: ReadonlySet<strin
       (meta?.tables as string[] | undefined)?.some((t) => changed.has(t)) ?? false,
   });
 }
+
+/** Shows a change at once and then stores it. If storing fails, what is stored shows again. */
+export async function showThenStore<Data>(
+  { database, queryClient }: { database: Database; queryClient: QueryClient },
+  query: StoredQuery<Data>,
+  show: (data: Data) => Data,
+  store: (sql: Sql) => Promise<void>,
+): Promise<void> {
+  // A read that is still under way would put the older state back.
+  await queryClient.cancelQueries({ queryKey: query.key });
+  queryClient.setQueryData<Data>(query.key, (data) => data && show(data));
+  try {
+    await database.write(store);
+  } catch (error) {
+    await queryClient.invalidateQueries({ queryKey: query.key });
+    throw error;
+  }
+}

@@ -11,7 +11,6 @@ import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 const SOURCE_TYPES = ['scan', 'pdf', 'image', 'file', 'url'] as const;
 export type SourceType = (typeof SOURCE_TYPES)[number];
-export type TextFormat = 'plain' | 'markdown';
 
 /** One pass through a quiz. Every index refers to the stored order of questions and options. */
 export interface QuizRound {
@@ -43,13 +42,14 @@ const origin = () => ({
   sourceUrl: text(),
   originalFilePath: text(),
   picturePaths: json<string[]>().notNull(),
-  textFormat: text().$type<TextFormat>().notNull(),
 });
 
 const ofDocument = () => ({ id: text().primaryKey(), documentId: text().notNull() });
 
 export const documents = sqliteTable('documents', {
   ...origin(),
+  /** The stretches whose source was Markdown: a .md file, or recognised pages. */
+  markdownRanges: json<TextRange[]>().notNull(),
   wordCount: integer().notNull(),
   createdAt: instant().notNull(),
   updatedAt: instant().notNull(),
@@ -156,6 +156,7 @@ export const draftSections = sqliteTable('draft_sections', {
   position: integer().notNull(),
   /** Set where the section only keeps the place of a PDF page that awaits recognition. */
   unreadPage: integer(),
+  isMarkdown: flag(),
   wordCount: integer().notNull(),
   /** The white space between this section and the next. */
   gap: text().notNull(),

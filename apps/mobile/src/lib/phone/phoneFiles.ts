@@ -23,12 +23,7 @@ export const phoneFiles: FileStore = {
     return folder.exists ? folder.list().map((entry) => entry.name) : [];
   },
   remove: async (path) => removeFrom(Paths.document, path),
-  async takeTemporary(uri) {
-    const file = new File(uri);
-    const bytes = await file.bytes();
-    file.delete();
-    return bytes;
-  },
+  readTemporary: (uri) => new File(uri).bytes(),
   async clearTemporary() {
     for (const folder of TEMPORARY_FOLDERS) removeFrom(Paths.cache, folder);
   },

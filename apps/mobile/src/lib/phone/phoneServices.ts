@@ -1,14 +1,13 @@
 import { requestCameraPermissionsAsync } from 'expo-image-picker';
 import { openSettings } from 'expo-linking';
-import type { Services } from '../services';
+import type { DeviceServices } from '../services';
 import { watchPhoneConnectivity } from './phoneConnectivity';
 import { phoneFiles } from './phoneFiles';
 import { PhonePdfViewer } from './PhonePdfViewer';
 import { shareFromPhone } from './phoneSharing';
 import { connectToSqlite } from './sqliteConnection';
 
-/** The services that the phone itself provides. */
-export function createPhoneServices(): Omit<Services, 'relay' | 'createBilling'> {
+export function createPhoneServices(): DeviceServices {
   return {
     connect: connectToSqlite,
     files: phoneFiles,

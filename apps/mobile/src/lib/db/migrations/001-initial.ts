@@ -7,7 +7,7 @@ CREATE TABLE documents (
   source_url TEXT,
   original_file_path TEXT,
   picture_paths TEXT NOT NULL,
-  text_format TEXT NOT NULL,
+  markdown_ranges TEXT NOT NULL,
   word_count INTEGER NOT NULL,
   created_at INTEGER NOT NULL,
   updated_at INTEGER NOT NULL,
@@ -117,7 +117,6 @@ CREATE TABLE drafts (
   source_url TEXT,
   original_file_path TEXT,
   picture_paths TEXT NOT NULL,
-  text_format TEXT NOT NULL,
   held_pages TEXT NOT NULL,
   blank_pages TEXT NOT NULL
 );
@@ -127,6 +126,7 @@ CREATE TABLE draft_sections (
   draft_id TEXT NOT NULL REFERENCES drafts ON DELETE CASCADE,
   position INTEGER NOT NULL,
   unread_page INTEGER,
+  is_markdown INTEGER NOT NULL,
   word_count INTEGER NOT NULL,
   gap TEXT NOT NULL,
   text TEXT NOT NULL,

@@ -1,0 +1,90 @@
+// The tray of photographed pages. It is part of the draft, so the pictures outlast a restart.
+import { MAX_PAGES, type Progress } from '@gistling/shared';
+import { randomUUID } from 'expo-crypto';
+import { asCleanJpeg, pickPictures } from '../../lib/pickers';
+import { Problem } from '../../lib/Problem';
+import { folderOf } from '../documents/originals';
+import type { Runtime } from '../runtime/runtime';
+import { beginDraft, discardDraft } from './draft';
+import { updateDraft, type Draft } from './draftSql';
+import { recognitionSlot } from './recognition';
+
+export const CAMERA_DENIED = new Problem('Camera access is off');
+const TOO_MANY = new Problem(`A document can have at most ${MAX_PAGES} pages.`);
+
+interface Adding {
+  source: 'scan' | 'image';
+  /** The tray to add to; without one, a new draft begins. */
+  tray?: Draft;
+  /** The path of the picture that the new one replaces. */
+  retake?: string;
+}
+
+async function changePictures(
+  runtime: Runtime,
+  id: string,
+  change: (paths: string[]) => string[],
+): Promise<void> {
+  await runtime.database.write((sql) =>
+    updateDraft(sql, id, ({ picturePaths }) => ({ picturePaths: change(picturePaths) })),
+  );
+  runtime.gate.dismiss(recognitionSlot(id));
+}
+
+/** Opens the camera or the photo library and puts what was chosen in the tray. False if nothing was. */
+export async function addPictures(
+  runtime: Runtime,
+  { source, tray, retake }: Adding,
+  { signal, onProgress }: { signal: AbortSignal; onProgress: (pictures: Progress) => void },
+): Promise<boolean> {
+  const { camera, files } = runtime;
+  const room = retake ? 1 : MAX_PAGES - (tray?.picturePaths.length ?? 0);
+  if (room === 0) throw TOO_MANY;
+  if (source === 'scan' && !(await camera.request())) throw CAMERA_DENIED;
+
+  const pictures = await pickPictures(source === 'scan' ? 'camera' : 'photos', room);
+  const id = tray?.id ?? randomUUID();
+  try {
+    if (pictures.length > room) throw TOO_MANY;
+    for (const [done, picture] of pictures.entries()) {
+      if (signal.aborted) break;
+      onProgress({ done, total: pictures.length });
+      const bytes = await asCleanJpeg(files, picture);
+      const path = `${folderOf(id)}/${randomUUID()}.jpg`;
+      if (!tray && done === 0) {
+        await beginDraft(runtime, { id, sourceType: source, picturePaths: [path] }, [], {
+          path,
+          bytes,
+        });
+        continue;
+      }
+      await files.write(path, bytes);
+      await changePictures(runtime, id, (paths) =>
+        retake ? paths.map((old) => (old === retake ? path : old)) : [...paths, path],
+      );
+      if (retake) await files.remove(retake);
+    }
+  } finally {
+    await files.clearTemporary();
+  }
+  return pictures.length > 0;
+}
+
+export async function removePicture(runtime: Runtime, tray: Draft, path: string): Promise<void> {
+  if (tray.picturePaths.length === 1) return discardDraft(runtime);
+  await changePictures(runtime, tray.id, (paths) => paths.filter((other) => other !== path));
+  await runtime.files.remove(path);
+}
+
+export function movePicture(
+  runtime: Runtime,
+  tray: Draft,
+  path: string,
+  to: number,
+): Promise<void> {
+  return changePictures(runtime, tray.id, (paths) => {
+    if (!paths.includes(path)) return paths;
+    const others = paths.filter((other) => other !== path);
+    return [...others.slice(0, to), path, ...others.slice(to)];
+  });
+}
