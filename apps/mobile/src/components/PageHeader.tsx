@@ -28,6 +28,6 @@ export function PageHeader({ title, children }: PageHeaderProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { ...readable, minHeight: 52, paddingHorizontal: space.xs },
-  title: { flex: 1, marginRight: space.md },
+  header: { ...readable, minHeight: 52, paddingLeft: space.xs, paddingRight: space.lg },
+  title: { flex: 1 },
 });

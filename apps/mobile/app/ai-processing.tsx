@@ -1,0 +1,1 @@
+export { AiExplanationScreen as default } from '../src/components/privacy/AiExplanationScreen';

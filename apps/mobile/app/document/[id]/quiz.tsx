@@ -1,0 +1,1 @@
+export { QuizTab as default } from '../../../src/components/quiz/QuizTab';

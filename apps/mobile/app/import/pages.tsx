@@ -1,0 +1,1 @@
+export { TrayScreen as default } from '../../src/components/import/TrayScreen';

@@ -1,0 +1,1 @@
+export { WebAddressScreen as default } from '../../src/components/import/WebAddressScreen';

@@ -1,0 +1,1 @@
+export { ReopenedNotice as default } from '../src/components/privacy/ReopenedNotice';
