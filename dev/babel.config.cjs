@@ -1,0 +1,1 @@
+module.exports = require('@gistling/mobile/babel.config.cjs');
