@@ -47,7 +47,8 @@ function lookalikes({ line, answer }: Gap, lines: Line[]): string[] {
     (shape(term) === shape(answer) ? 0 : 20) +
     (term.at(-1) === answer.at(-1) ? 0 : 2) +
     (term.slice(-2) === answer.slice(-2) ? 0 : 2) +
-    (line.terms.includes(term) ? 10 : 0);
+    (line.terms.includes(term) ? 10 : 0) +
+    (term.includes(answer.slice(-4)) && !/^[a-z]+$/i.test(term) ? 10 : 0);
   const stem = (term: string): string => term.toLowerCase().replace(/s$/, '').slice(0, 7);
   const byStem = new Map(lines.flatMap(({ terms }) => terms.map((term) => [stem(term), term])));
   byStem.delete(stem(answer));

@@ -35,14 +35,16 @@ const DEFINES = / (?:is|are) (?:an?|the|called) | refers? to | bezeichnet |称�
 const READABLE_CHARS = 240;
 
 function termsOf(text: string): string[] {
-  return Array.from(segmenter.segment(text), ({ segment }) => segment).filter(
+  // Neither what stands in brackets nor half of a hyphenated word makes a good gap.
+  const prose = text.replace(/[(（[][^()（）[\]]*[)）\]]|(?<!\p{L})\p{L}+(?:-\p{L}+)+/gu, ' ');
+  return Array.from(segmenter.segment(prose), ({ segment }) => segment).filter(
     (word) => TERM.test(word) && !COMMON.has(word.toLowerCase()) && !word.endsWith('ly'),
   );
 }
 
 /** From 0 to 1: how well a line reads when taken out of the text. */
 function fitness(text: string, words: number): number {
-  const isStatement = endsAsSentence(text) && !/[?？؟|]/.test(text) && words >= 5;
+  const isStatement = endsAsSentence(text) && !/[?？؟|[]|\([a-h]\)/.test(text) && words >= 5;
   const leans = /^[(\p{Ll}]/u.test(text) || LEANS_ON_CONTEXT.test(text);
   return (isStatement ? 1 : 0.05) * (leans ? 0.3 : 1) * (text.length > READABLE_CHARS ? 0.5 : 1);
 }
@@ -58,10 +60,12 @@ export function readLines(prompt: string): Line[] {
   for (const term of lines.flatMap(({ all }) => all)) {
     uses.set(term.toLowerCase(), (uses.get(term.toLowerCase()) ?? 0) + 1);
   }
-  const weight = (term: string): number =>
-    Math.log(1 + uses.get(term.toLowerCase())!) *
-    Math.min(term.length, 10) *
-    (/(?:ed|ing)$/.test(term) ? 0.5 : 1);
+  // A term that is in every other sentence is the subject itself, and too easy to guess.
+  const weight = (term: string): number => {
+    const count = uses.get(term.toLowerCase())!;
+    const isWeak = /(?:ed|ing)$/.test(term) || count > 3 + lines.length / 4;
+    return Math.log(1 + Math.min(count, 5)) * Math.min(term.length, 11) ** 1.5 * (isWeak ? 0.5 : 1);
+  };
 
   return lines.map(({ all, ...line }) => {
     const terms = [...new Set(all)].sort((a, b) => weight(b) - weight(a));

@@ -21,10 +21,13 @@ export function numberSentences(chunks: readonly Chunk[]): NumberedSentence[] {
     let reached = 0;
     for (const { start, end } of sentencesOf(chunk.text)) {
       const text = chunk.text.slice(start, end);
+      const words = countWords(text);
+      // Lines of bare signs escape the word limit, so a run of them could swell a prompt freely.
+      if (words === 0 && sentences.at(-1)?.words === 0) continue;
       sentences.push({
         number: sentences.length + 1,
         text,
-        words: countWords(text),
+        words,
         opensLine: reached === 0 || chunk.text.slice(reached, start).includes('\n'),
         start: chunk.start + start,
         end: chunk.start + end,

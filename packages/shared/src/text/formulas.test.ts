@@ -30,6 +30,9 @@ test.each([
   [tex`$\sqrt{x+1} + \sqrt{x}y + 2\sqrt[3]{8}$`, '√(x+1) + √x y + 2(³√8)'],
   [tex`$e^{i\pi} + x^{2.5} + t_{f}v + x^\frac{1}{2}$`, 'e^(iπ) + x^(2.5) + t_f v + x^(1/2)'],
   [tex`$\underbrace{a+\beta}$`, tex`\underbrace{a+β}`],
+  [tex`$\sqrt{x^2} = \frac{dy}{dx} + \frac{a}{dc}$`, '√(x²) = dy/dx + a/(dc)'],
+  [tex`$\frac{1}{2}:\frac{3}{4}$`, '(1/2):(3/4)'],
+  [tex`$\\frac{\\pi}{2}$ and $$a\\\frac{b}{c}$$`, 'π/2 and a; b/c'],
   [tex`$\overline{A+B}$`, tex`\overline{A+B}`],
   [tex`$1+{a \over b}$`, tex`1+{a \over b}`],
 ])('keeps the meaning of %s', (text, plain) => expect(plainFormulas(text)).toBe(plain));
@@ -42,7 +45,7 @@ test.each([
   tex`C:\Users\pi\text\theta.txt and D:\My Files\alpha\beta`,
   tex`\\server\pi, .\alpha, docs\beta and \gamma.txt`,
   tex`\n ends a line, and \[1\] is a footnote`,
-  'echo $HOME/$USER and snake_case',
+  'echo $HOME/$USER and snake_case and file_{name}',
   'run `$a^2$` or\n```\n\\alpha $x$\n```',
   tex`$\frac{a}{b$`,
 ])('leaves %s alone', (text) => expect(plainFormulas(text)).toBe(text));

@@ -4,20 +4,23 @@ import { FUNCTIONS, SYMBOLS } from './formulasSymbols';
 
 const BRACES = /\{(?:[^{}\n]|\{(?:[^{}\n]|\{[^{}\n]{0,80}\}){0,120}\}){0,200}\}/.source;
 
-// Every alternative is bounded and stops at the next opener, so the scan is linear.
-const CANDIDATE = [
-  /```[^]*?(?:```|$)|`[^`\n]{1,500}`/.source,
-  /\bhttps?:\/\/\S+|\b[A-Za-z]:\\(?:[^\\\n$]{0,60}[^\\\s$]\\(?![([]))*[^\s$]*|\\\$/.source,
-  /\$\$(?:[^$\\]|\\[^]){1,4000}\$\$/.source,
-  /\$(?:[^$\\\n]|\\.){1,1000}\$/.source,
-  /\\\((?:[^\\]|\\[^()]){1,1000}\\\)/.source,
-  /\\\[(?:[^\\]|\\[^[\]]){1,4000}\\\]/.source,
-  `(?:\\\\{1,2}[a-zA-Z]+(?:\\[\\w\\])?|(?![a-zA-Z]:\\\\|https?:)[\\w^=+/()-]|\\.(?=[\\w\\\\])(?!\\\\[^a-zA-Z])|${BRACES}){1,300}`,
-].join('|');
+const CODE = /```[^]*?(?:```|$)|`[^`\n]{1,500}`/;
+const ADDRESS = /\bhttps?:\/\/\S+|\b[A-Za-z]:\\(?:[^\\\n$]{0,60}[^\\\s$]\\(?![([]))*[^\s$]*/;
+const IN_DOLLARS = /\\\$|\$\$(?:[^$\\]|\\[^]){1,4000}\$\$|\$(?:[^$\\\n]|\\.){1,1000}\$/;
+const IN_BRACKETS = /\\\((?:[^\\]|\\[^()]){1,1000}\\\)|\\\[(?:[^\\]|\\[^[\]]){1,4000}\\\]/;
+const BARE_PIECE =
+  /\\{1,2}[a-zA-Z]+(?:\[\w\])?|(?![a-zA-Z]:\\|https?:)[\w^=+/()-]|\.(?=\w|\\[a-zA-Z])/;
+
+// Every alternative is bounded or stops at the next opener, so the scan is linear.
+const CANDIDATE = [CODE, ADDRESS, IN_DOLLARS, IN_BRACKETS]
+  .map(({ source }) => source)
+  .concat(`(?:${BARE_PIECE.source}|${BRACES}){1,300}`)
+  .join('|');
 
 const LATEX_MARK = /\\[a-zA-Z]|[_^]/;
 const PROSE = /\s\p{L}{2,}[\s,.]|\p{Lo}/u;
 const PATH = /^\.|\\\\|(?:^|[^\\a-zA-Z])[a-zA-Z]{3,}\d*\\|\\\w+\.[a-zA-Z]/;
+const TEMPLATE = /[a-z]{3}_\{[a-z]/;
 
 function isInlineFormula(body: string, before: string, after: string): boolean {
   const spacedStart = /^\s/.test(body);
@@ -32,7 +35,7 @@ function isInlineFormula(body: string, before: string, after: string): boolean {
 
 /** Outside delimiters a run is converted only if all of it is understood. */
 function bareFormula(run: string): string | null {
-  if (!/\\|[_^]\{/.test(run) || PATH.test(run)) return null;
+  if (!/\\|[_^]\{/.test(run) || PATH.test(run) || TEMPLATE.test(run)) return null;
   for (const [, name = '', opener] of run.matchAll(/\\([a-zA-Z]+)([{[(]?)/g)) {
     if (!opener && !SYMBOLS.has(name) && !FUNCTIONS.has(name) && name !== 'right') return null;
   }

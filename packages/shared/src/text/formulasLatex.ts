@@ -26,9 +26,9 @@ interface Atom {
 const TOKEN = /\\[a-zA-Z]+|\\[^]|\s+|_{2,}|[^]\p{M}*/gu;
 const DEEPEST = 20;
 const FRACTION = /^[dtc]?frac$/;
-const ONE_VALUE = /^(?:\d+(?:\.\d+)?|[Δδ∂d]?\p{L}\p{M}*|∞)[\p{No}\p{Lm}⁺⁻′]*$/u;
+const ONE_VALUE = /^(?:\d+(?:\.\d+)?|[Δδ∂]?\p{L}\p{M}*|∞)[\p{No}\p{Lm}⁺⁻′]*$/u;
 const SUM_OR_QUOTIENT = /[^\p{L}\p{N}\p{M}.∂⁺⁻′!]/u;
-const BINDS_LOOSELY = /[-−+±∓=≠<>≤≥≈≡∝→⇒⇔,;:]/;
+const BINDS_LOOSELY = /[-−+±∓=≠<>≤≥≈≡∝→⇒⇔,;]/;
 
 /** Null where the braces do not pair up. */
 function parse(latex: string): Node[] | null {
@@ -110,12 +110,13 @@ function command(name: string, rest: Node[]): Atom {
     const [above, below] = [argument(), argument()];
     if (!above || !below) return { text: `\\${name}{${above}}{${below}}` };
     const numerator = SUM_OR_QUOTIENT.test(above) ? `(${above})` : above;
-    return { text: `${numerator}/${bracketed(below)}`, kind: 'fraction' };
+    const isDerivative = above.startsWith('d') && /^d\p{L}\p{No}?$/u.test(below);
+    return { text: `${numerator}/${isDerivative ? below : bracketed(below)}`, kind: 'fraction' };
   }
   if (name === 'sqrt') {
     const degree = render(takeOption(rest));
     const raised = script('^', degree);
-    const value = bracketed(argument());
+    const value = argument().replace(/^(?![\d.]+$|.$).*/u, '($&)');
     const text = raised.kind === 'script' ? `${raised.text}√${value}` : `${value}^(1/(${degree}))`;
     return degree ? { text: `(${text})` } : { text, kind: 'open' };
   }
@@ -194,6 +195,10 @@ function render(nodes: Node[]): string {
 
 /** Null where the formula is broken. A command that is not known stays as it is written. */
 export function latexToUnicode(latex: string): string | null {
-  const nodes = parse(latex);
+  // A formula that was escaped once too often has \\frac for \frac.
+  const isDoubled =
+    /\\\\(?:frac|sqrt|text|times|cdot|[a-z]+eta|alpha|pi|Delta)\b/.test(latex) &&
+    !/(?<!\\)\\[a-zA-Z]|\\{3}[a-zA-Z]/.test(latex);
+  const nodes = parse(isDoubled ? latex.replace(/\\\\/g, '\\') : latex);
   return nodes && render(nodes);
 }

@@ -1,6 +1,6 @@
 // What makes a card worth revising: one fact, behind a front that stands alone.
 import { sentencesOf } from '@gistling/shared';
-import { overlapWith } from '../../services/study/overlap';
+import { spellsOut } from '../../services/study/overlap';
 import { addsPhrase, anyPhrase, namesSentence } from '../../services/study/references';
 import type { Fact } from '../../services/study/sources';
 
@@ -27,6 +27,6 @@ export function isSoundCard({ asked: front, answer: back }: Fact, sourceText: st
     !TWO_QUESTIONS.test(front) &&
     !BARE_PRONOUN.test(front) &&
     !addsPhrase(NAMES_THE_DOCUMENT, front, sourceText) &&
-    overlapWith(back)(front) < 1
+    !spellsOut(front, back)
   );
 }

@@ -1,5 +1,5 @@
 // What makes a question fair: it can be answered by knowing the text, and in no other way.
-import { overlapWith } from '../../services/study/overlap';
+import { spellsOut } from '../../services/study/overlap';
 import { addsPhrase, anyPhrase, namesSentence } from '../../services/study/references';
 import type { Fact } from '../../services/study/sources';
 import type { WrittenQuestion } from './quiz.prompt';
@@ -50,8 +50,8 @@ function optionKey(option: string): string {
 
 export function readQuestion(written: WrittenQuestion, plain: (text: string) => string): Question {
   const options = [written.answer, ...written.wrong].map(plain);
-  const areLabelled =
-    new Set(options.map((option) => LABEL.exec(option)?.[0])).size > WRONG_OPTIONS;
+  const labels = options.flatMap((option) => LABEL.exec(option) ?? []);
+  const areLabelled = new Set(labels).size > WRONG_OPTIONS;
   // A full stop on one option alone would mark it.
   const [answer = '', ...others] = options.map((option) =>
     (areLabelled ? option.replace(LABEL, '') : option).replace(/(?<!\.\p{L}?)[.。]$/u, ''),
@@ -78,8 +78,7 @@ function standsOut({ answer, wrong }: Question): boolean {
 }
 
 function givesItselfAway({ asked, answer, wrong }: Question): boolean {
-  const isInPrompt = (option: string): boolean => overlapWith(option)(asked) >= 0.9;
-  return isInPrompt(answer) && !wrong.some(isInPrompt);
+  return spellsOut(asked, answer) && !wrong.some((option) => spellsOut(asked, option));
 }
 
 export function isFairQuestion(question: Question, sourceText: string): boolean {
@@ -89,10 +88,13 @@ export function isFairQuestion(question: Question, sourceText: string): boolean 
     text.length <= LONGEST_TEXT_CHARS &&
     !namesSentence(text, sourceText) &&
     !addsPhrase(OPTION_LETTER, text, sourceText);
+  // As with vitamins, blood groups or the corners of a triangle.
+  const lettersAreContent =
+    /\b[B-D]\b/.test(sourceText) && options.every((option) => /\b[A-Z]{1,2}\b/.test(option));
   const standsAlone = (option: string): boolean =>
     option.length <= LONGEST_OPTION_CHARS &&
     !ABOUT_OTHER_OPTIONS.test(option) &&
-    !addsPhrase(ONLY_LETTERS, option, sourceText);
+    (lettersAreContent || !ONLY_LETTERS.test(option));
   return (
     new Set(options.map(optionKey)).size === WRONG_OPTIONS + 1 &&
     [question.asked, question.explanation, ...options].every(isShowable) &&

@@ -25,12 +25,13 @@ const FRAME_TOKENS = 200;
 export const passageField = (index: number): string => `passage${index + 1}`;
 
 /** Sections are written at the same time, so each is told where it will stand. */
-export function placeNote(index: number, count: number): string {
+export function placeNotes({ headed }: SectionPlan, index: number, count: number): string[] {
+  if (!headed || count === 1) return [];
   const opening =
     index === 0
       ? 'Open with the subject.'
       : 'The subject has been introduced: open with the first new point, not with its name.';
-  return `This is section ${index + 1} of ${count} of one summary. ${opening} Add no conclusion.`;
+  return [`This is section ${index + 1} of ${count} of one summary. ${opening} Add no conclusion.`];
 }
 
 export function sectionCall(

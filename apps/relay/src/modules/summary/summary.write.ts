@@ -6,10 +6,19 @@ import type { Part } from '../../services/study/parts';
 import { partFailed, type Rounds } from '../../services/study/rounds';
 import { draftWords, openingOf, readDraft, type Draft } from './summary.draft';
 import { planFromPassages, type SectionPlan } from './summary.plan';
-import { AIMED_SHARE, placeNote, sectionCall } from './summary.prompt';
+import { AIMED_SHARE, placeNotes, sectionCall } from './summary.prompt';
 
 /** The worst first. */
-const FLAWS = ['incomplete', 'uncuttable', 'overlong', 'thin', 'unheaded', 'echo', 'none'] as const;
+const FLAWS = [
+  'incomplete',
+  'uncuttable',
+  'foreign',
+  'thin',
+  'overlong',
+  'unheaded',
+  'echo',
+  'none',
+] as const;
 type Flaw = (typeof FLAWS)[number];
 
 /** Shares of a section's words. Past `overlong`, condensing loses less than cutting sentences. */
@@ -20,8 +29,10 @@ function flawOf(draft: Draft, earlier: Draft[]): Flaw {
   if (passages.some((sentences) => sentences.length === 0)) return 'incomplete';
   const firstSentences = passages.map((sentences) => sentences.slice(0, 1));
   if (draftWords({ heading, passages: firstSentences }) > plan.words) return 'uncuttable';
+  if (draft.seemsForeign) return 'foreign';
+  const repeatsPassage = new Set(passages.map(String)).size < passages.length;
+  if (repeatsPassage || draftWords(draft) < plan.words * SIZE.thin) return 'thin';
   if (draftWords(draft) > plan.words * SIZE.overlong) return 'overlong';
-  if (draftWords(draft) < plan.words * SIZE.thin) return 'thin';
   if (plan.headed && !heading) return 'unheaded';
   const echoes = (other: Draft): boolean =>
     openingOf(other) === openingOf(draft) ||
@@ -30,7 +41,7 @@ function flawOf(draft: Draft, earlier: Draft[]): Flaw {
 }
 
 function remedy(flaw: Flaw, draft: Draft, all: Draft[], document: Part): ModelCall {
-  const notes = all.length > 1 ? [placeNote(all.indexOf(draft), all.length)] : [];
+  const notes = placeNotes(draft.plan, all.indexOf(draft), all.length);
   if (flaw === 'uncuttable' || flaw === 'overlong') {
     // The model is likely to overshoot by as much again.
     const overshoot = draftWords(draft) / (draft.plan.words * AIMED_SHARE);
@@ -41,6 +52,7 @@ function remedy(flaw: Flaw, draft: Draft, all: Draft[], document: Part): ModelCa
       Math.max(SIZE.leastAimed, AIMED_SHARE / overshoot),
     );
   }
+  if (draft.seemsForeign) notes.push("Do not translate: keep to the document's own terms.");
   if (flaw === 'echo') {
     const used = all.flatMap((other) => [other.heading ?? '', openingOf(other)]).filter(Boolean);
     notes.push('Use none of these as your heading or first words:', asideBlock('used', used));
@@ -50,8 +62,9 @@ function remedy(flaw: Flaw, draft: Draft, all: Draft[], document: Part): ModelCa
 
 /** A second attempt, with what it lacks taken from the first. */
 function completed(second: Draft, first: Draft): Draft {
+  if (second.passages.flat().length === 0) return first;
   return {
-    plan: first.plan,
+    ...second,
     heading: second.heading ?? first.heading,
     passages: second.passages.map((own, at) => (own.length > 0 ? own : first.passages[at]!)),
     keyTerms: [...second.keyTerms, ...first.keyTerms],
@@ -66,11 +79,9 @@ export async function writeDrafts(
   rounds: Rounds,
 ): Promise<Draft[]> {
   const replies = await rounds.planned(
-    plans.map((plan, index) =>
-      sectionCall(plan, document, plans.length > 1 ? [placeNote(index, plans.length)] : []),
-    ),
+    plans.map((plan, index) => sectionCall(plan, document, placeNotes(plan, index, plans.length))),
   );
-  const drafts = plans.map((plan, index) => readDraft(plan, replies[index]!));
+  const drafts = plans.map((plan, index) => readDraft(plan, replies[index]!.text));
 
   const flawed = drafts
     .map((draft, index) => ({ draft, index, flaw: flawOf(draft, drafts.slice(0, index)) }))
@@ -79,7 +90,7 @@ export async function writeDrafts(
     flawed.map(({ flaw, draft }) => remedy(flaw, draft, drafts, document)),
   );
   flawed.forEach(({ draft, index, flaw }, at) => {
-    const second = completed(readDraft(draft.plan, further[at]!), draft);
+    const second = completed(readDraft(draft.plan, further[at]!.text), draft);
     const secondFlaw = flawOf(second, drafts.slice(0, index));
     if (FLAWS.indexOf(secondFlaw) >= FLAWS.indexOf(flaw)) drafts[index] = second;
   });

@@ -1,5 +1,5 @@
 // Gathers questions or cards from all parts of a text at once, then makes up any shortfall.
-import { rangesOverlap, type Chunk, type TextRange } from '@gistling/shared';
+import type { Chunk, TextRange } from '@gistling/shared';
 import { z } from 'zod';
 import { RelayError } from '../../RelayError';
 import type { Job } from '../job';
@@ -7,12 +7,14 @@ import type { ModelCall } from '../model';
 import { asideBlock, numberSentences } from '../numberedText';
 import { chooseItems, type Placed } from './chooseItems';
 import { harvest, type ItemKind } from './itemKind';
-import { FIFTHS, rangeOf, splitEvenly, wordsIn, type Part } from './parts';
-import { partFailed, startRounds } from './rounds';
+import { FIFTHS, rangeOf, sentencesWithin, splitEvenly, wordsIn, type Part } from './parts';
+import { partFailed, startRounds, type Reply } from './rounds';
 import type { Fact } from './sources';
 import { sentenceSpan, studyCall } from './studyCall';
 
 const FEWEST_WORDS = 10;
+/** One item and a spare. */
+const FEWEST_ASKED = 2;
 /** The fifths of a shorter text make no sense alone, so each call sees all of it. */
 const SENT_WHOLE_WORDS = 600;
 /** The fifths of a longer text are halved, which makes ten calls: the most for one round. */
@@ -62,9 +64,7 @@ export async function gatherItems<Item extends Fact, Written extends { source: n
       `This text is too short to make ${kind.name} from.`,
     );
   }
-  const taken = new Set(
-    document.filter((sentence) => covered.some((range) => rangesOverlap(range, sentence))),
-  );
+  const taken = sentencesWithin(covered, document);
   const freeWords = (part: Part): number => wordsIn(part.filter((each) => !taken.has(each)));
   const works = planWork<Item>(document).filter(({ part }) => freeWords(part) > 0);
   if (works.length === 0) return [];
@@ -88,8 +88,8 @@ export async function gatherItems<Item extends Fact, Written extends { source: n
     });
   }
 
-  function record(work: Work<Item>, reply: string): void {
-    const { written, sound } = harvest(kind, reply, work.sent);
+  function record(work: Work<Item>, reply: Reply): void {
+    const { written, sound } = harvest(kind, reply.text, work.sent);
     work.answered ||= written !== null;
     work.written += written ?? 0;
     work.sound += sound.length;
@@ -107,19 +107,19 @@ export async function gatherItems<Item extends Fact, Written extends { source: n
     );
 
   const rounds = startRounds(job, works.length);
-  const share = Math.ceil((count * kind.withSpares) / works.length);
+  const share = Math.max(FEWEST_ASKED, Math.ceil((count * kind.withSpares) / works.length));
   const replies = await rounds.planned(works.map((work) => callFor(work, share)));
   works.forEach((work, index) => record(work, replies[index]!));
 
   const chosen = choose(count);
   const missing = count - chosen.length;
-  const again = works.filter(({ part, fifth, answered, written, sound }) => {
-    const gaveItsAll =
-      written < share && sound === written && freeWords(part) < (written + 1) * WORDS_PER_FACT;
+  const again = works.filter(({ part, fifth, answered, written, sound }, index) => {
+    const choseToStop = replies[index]!.finished && written < share && sound === written;
+    const gaveItsAll = choseToStop && freeWords(part) < (written + 1) * WORDS_PER_FACT;
     const isNeeded = missing > 0 || !chosen.some((item) => item.fifth === fifth);
     return !answered || (isNeeded && !gaveItsAll);
   });
-  const more = Math.min(share, Math.ceil((missing * 2) / again.length)) + 1;
+  const more = Math.min(share + 1, FEWEST_ASKED + Math.floor((missing * 2) / again.length));
   const further = await rounds.further(
     again.map((work) => callFor(work, work.sound > 0 ? more : share + 1)),
   );

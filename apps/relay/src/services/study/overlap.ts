@@ -3,6 +3,8 @@
 import { plainFormulas } from '@gistling/shared';
 
 const SYLLABIC = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}ー]+/gu;
+const NOT_LATIN = /[^\P{L}\p{sc=Latin}]/gu;
+const WORD_OR_YEAR = /\p{L}{3}|\p{Lo}[\p{Lo}\p{M}]|\d{4}/u;
 
 function normalised(text: string): string {
   const letters = plainFormulas(text)
@@ -28,9 +30,19 @@ export function overlapWith(claim: string): (text: string) => number {
   };
 }
 
+/** Whether a question holds the words of an answer. A formula may well reuse its symbols. */
+export function spellsOut(question: string, answer: string): boolean {
+  const words = answer.replace(/^(?:the|an?|der|die|das|l[ae]s?|el|los) /i, '');
+  return (
+    WORD_OR_YEAR.test(words) && !/\p{Sm}|[/·]/u.test(words) && overlapWith(words)(question) >= 0.9
+  );
+}
+
+export function isLatinProse(text: string): boolean {
+  return text.search(NOT_LATIN) < 0 && /[a-z]{4}/.test(text);
+}
+
 /** Whether the model slipped into Latin letters for a text that is written in others. */
 export function leftTheScript(written: string, original: string): boolean {
-  const other = /[^\P{L}\p{sc=Latin}]/gu;
-  if (written.search(other) >= 0 || !/[a-z]{4}/.test(written)) return false;
-  return original.replace(other, '').length < original.length / 2;
+  return isLatinProse(written) && original.replace(NOT_LATIN, '').length < original.length / 2;
 }

@@ -23,6 +23,18 @@ export function rangeOf(part: Part): TextRange {
   return { start: part[0]!.start, end: part.at(-1)!.end };
 }
 
+/** The sentences that any of the ranges touches. */
+export function sentencesWithin(ranges: TextRange[], part: Part): Set<NumberedSentence> {
+  const ahead = ranges.toSorted((a, b) => b.start - a.start);
+  let reached = 0;
+  return new Set(
+    part.filter(({ start, end }) => {
+      while ((ahead.at(-1)?.start ?? end) < end) reached = Math.max(reached, ahead.pop()!.end);
+      return start < reached;
+    }),
+  );
+}
+
 /** 0 within a paragraph, 1 at its start, 2 or more at a heading, by its rank. */
 function breakStrength({ text, opensLine }: NumberedSentence): number {
   if (!opensLine) return 0;

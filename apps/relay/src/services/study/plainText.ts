@@ -5,7 +5,7 @@ const CITATION = / ?(?:\[\d[\d, –-]{0,40}\]|\((?:see )?sentences? \d[\d, –-]
 const LINK = /!?\[([^[\]]{0,200})\]\((?:https?:|[./#])[^\s()]{0,500}\)/g;
 const CODE_OR_EMPHASIS =
   /`([^`]{1,300})`|(?<![\w*)])(\*{1,3})(?=[^\s*.,])([^*]{1,300})(?<=\S)\2(?![\w*])/g;
-const LINE_MARK = /^ {0,8}(?:#{1,6}|[-*•]) (?=[\p{L}*]{2})/gmu;
+const LINE_MARK = /^ {0,8}(?:#{1,6} (?=\S)|[-*•] (?=[\p{L}*] ?[\p{L}*]))/gmu;
 const SENTENCE_END = /(?<!\.)[.!?؟۔।॥։።។။。！？．] ?["'”“’»«)\]」』）]{0,4}$/;
 
 export function endsAsSentence(text: string): boolean {

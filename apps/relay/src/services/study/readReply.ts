@@ -9,9 +9,15 @@ const FIELD = new RegExp(
 );
 const STRING_OR_LAST_COMMA = new RegExp(`(${STRING})|,(?=\\s*[}\\]])`, 'g');
 
-/** JSON's own escapes. It would also read \frac, \theta, \beta, \rho and \nu as control codes. */
-const ESCAPE_OR_BACKSLASH =
-  /(\\(?:["\\/]|u[\da-fA-F]{4}|[rt](?![a-z])|n(?!(?:u|e[qg]|e(?![.)])|i(?![.)])|abla|ot|otin|mid|[lg]eq|exists)(?!\p{L}))(?:\\t(?!heta|imes|ext))*))|\\(')?/gu;
+/** The LaTeX commands that begin like a line break, without their \n. */
+const N_COMMAND =
+  /(?:[eiu](?![.)])|e[qg]|abla|ot(?:in)?|mid|[lg]eq|exists|subseteq|parallel|[rR]ightarrow)(?!\p{L})/u;
+/** What is meant as JSON, which would also read \frac, \theta, \beta and \rho as control codes. */
+const MEANT_ESCAPE = [
+  /["\\/]|u[\da-fA-F]{4}|[rt](?![a-z])/.source,
+  `n(?!${N_COMMAND.source})${/(?:\\t(?!heta|imes|ext|a[nu]\b))*/.source}`,
+].join('|');
+const ESCAPE_OR_BACKSLASH = new RegExp(`(\\\\(?:${MEANT_ESCAPE}))|\\\\(')?`, 'gu');
 
 function mendString(json: string): string {
   return json
