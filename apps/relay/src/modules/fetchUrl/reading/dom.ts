@@ -1,6 +1,11 @@
 // Small helpers for looking at a parsed page.
+import { countWords } from '@gistling/shared';
+
+export type Side = 'previousSibling' | 'nextSibling';
 
 export const HEADINGS = 'h1,h2,h3,h4,h5,h6';
+const FARTHEST_NEIGHBOUR = 6;
+const PROSE_WORDS = 14;
 
 const BLOCK_TAGS = new Set(
   `address article aside blockquote body caption center dd details div dl dt fieldset figcaption
@@ -41,18 +46,30 @@ export function namesOf(element: Element): string {
 }
 
 /** The nearest sibling that is an element or holds more than white space. */
-export function neighbour(node: Node, side: 'previousSibling' | 'nextSibling'): Node | null {
+export function neighbour(node: Node, side: Side): Node | null {
   let next = node[side];
   while (next && !isElement(next) && !(isText(next) && next.data.trim())) next = next[side];
   return next;
 }
 
-/** Whether words stand right beside the element, so that removing it would cut into a sentence. */
+function hasWordsBeside(element: Element, side: Side): boolean {
+  let node = neighbour(element, side);
+  for (let steps = 0; node && !isBlock(node) && node.nodeName !== 'BR'; steps += 1) {
+    if (isText(node) && /[\p{L}\p{N}]/u.test(node.data)) return true;
+    if (steps === FARTHEST_NEIGHBOUR) return element.closest('p') !== null;
+    node = neighbour(node, side);
+  }
+  return false;
+}
+
+/** Whether words stand on the element's line, so that removing it would cut into a sentence. */
 export function isInSentence(element: Element): boolean {
   if (isBlock(element)) return false;
-  const sides = [neighbour(element, 'previousSibling'), neighbour(element, 'nextSibling')];
-  if (sides.some((node) => node && isText(node) && /[\p{L}\p{N}]/u.test(node.data))) return true;
-  return element.parentElement !== null && isInSentence(element.parentElement);
+  return (
+    hasWordsBeside(element, 'previousSibling') ||
+    hasWordsBeside(element, 'nextSibling') ||
+    (element.parentElement !== null && isInSentence(element.parentElement))
+  );
 }
 
 /** The share of the element's text that is inside links. */
@@ -60,6 +77,10 @@ export function linkShare(element: Element): number {
   if (element.localName === 'a' && element.hasAttribute('href')) return 1;
   const linked = all(element, 'a[href]').reduce((sum, link) => sum + textOf(link).length, 0);
   return linked && linked / textOf(element).length;
+}
+
+export function isProse(element: Element): boolean {
+  return countWords(textOf(element)) >= PROSE_WORDS && linkShare(element) < 0.5;
 }
 
 export function replaceWithText(element: Element, text: string, tag = 'span'): void {
@@ -74,10 +95,14 @@ export function unwrap(element: Element): void {
   element.remove();
 }
 
-/** Visits the elements under `root` from the top down, and skips what is inside a removed one. */
-export function removeWhere(root: Element, unwanted: (element: Element) => boolean): void {
+/** Visits the elements under `root` from the top down, but none inside a removed or spared one. */
+export function removeWhere(
+  root: Element,
+  unwanted: (element: Element) => boolean,
+  spared?: (element: Element) => boolean,
+): void {
   for (const child of [...root.children]) {
     if (unwanted(child)) child.remove();
-    else removeWhere(child, unwanted);
+    else if (!spared?.(child)) removeWhere(child, unwanted, spared);
   }
 }

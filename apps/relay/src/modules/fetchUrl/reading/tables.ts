@@ -26,12 +26,11 @@ function span(cell: Element, name: string): number {
   return Math.max(1, Number.parseInt(cell.getAttribute(name) ?? '', 10) || 1);
 }
 
-/** A mere space between two lines could run their numbers together. */
-function cellText(blocks: string[]): string {
-  return blocks
-    .join('\n')
-    .replace(/(?<=\d)\n(?=\d)/g, '; ')
-    .replace(/\n\s*/g, ' ');
+function cellText(cell: Element, blocks: string[]): string {
+  // A tick or a cross is often a picture.
+  const text = blocks.join('\n') || (cell.querySelector('img')?.getAttribute('alt') ?? '');
+  // A mere space between two lines would run their numbers together.
+  return text.replace(/(?<=\d)\n(?=\d)/g, '; ').replace(/\n\s*/g, ' ');
 }
 
 /** A cell that spans rows or columns is repeated in each, so that a row is true on its own. */
@@ -47,7 +46,10 @@ export function tableLines(table: Element, blocksIn: (cell: Element) => string[]
     );
     let column = 0;
     for (const cell of row.children) {
-      const slot = { text: cellText(blocksIn(cell)), lastRow: index + span(cell, 'rowspan') - 1 };
+      const slot = {
+        text: cellText(cell, blocksIn(cell)),
+        lastRow: index + span(cell, 'rowspan') - 1,
+      };
       while (slots[column]) column += 1;
       const end = column + Math.min(span(cell, 'colspan'), WIDEST_SPAN);
       while (column < end) slots[column++] = slot;

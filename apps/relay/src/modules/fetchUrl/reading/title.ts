@@ -55,13 +55,10 @@ function repeatedHeading(title: string, headings: Element[]): Element | undefine
   const { leading, trailing } = partRuns(title);
   const whole = comparable(title).length;
   // A site's name is more often at the end, and more often the shorter part.
-  const runs = new Set([...leading, ...trailing.filter((run) => run.length > whole / 2)]);
-  const repeated = headings.filter((heading) => runs.has(comparable(textOf(heading))));
-  return (
-    repeated
-      .sort((a, b) => textOf(b).length - textOf(a).length)
-      .find((heading) => !linkOf(heading)) ?? repeated[0]
-  );
+  const runs = [...leading.reverse(), ...trailing.filter((run) => run.length > whole / 2)];
+  const names = headings.map((heading) => comparable(textOf(heading)));
+  const repeated = runs.flatMap((run) => headings[names.indexOf(run)] ?? []);
+  return repeated.find((heading) => !linkOf(heading)) ?? repeated[0];
 }
 
 /** Empty if the page names none. */

@@ -1,11 +1,11 @@
 // Finds the part of a page that its reader came for.
 import { Readability } from '@mozilla/readability';
-import { all, linkShare, namesOf, removeWhere, textOf } from '../dom';
+import { all, isProse, linkShare, namesOf, removeWhere, textOf } from '../dom';
 import { paragraphsOf } from '../writeText';
 import { removeClutter } from './clutter';
 import { removeTrailingHeadings, withoutPreamble } from './edges';
 import { markedContent } from './markedContent';
-import { forgetTopicNames, isProse, shieldLessonParts } from './shield';
+import { forgetTopicNames, shieldLessonParts } from './shield';
 
 const BESIDE_THE_ARTICLE =
   /\b(?:comments?|commentlist|disqus|replies|related|sidebar|footer|teaser|card)\b/;

@@ -14,7 +14,7 @@ const CONTAINERS = {
   gitHub: 'article.markdown-body',
 };
 
-const APPARATUS = `.reflist,.references,.refbegin,.navbox,.vertical-navbox,table.sidebar,.hatnote,
+const APPARATUS = `button,.reflist,.references,.refbegin,.navbox,.vertical-navbox,table.sidebar,.hatnote,
   .metadata,.ambox,.noprint,.sistersitebox,.thumb,.gallery,.printfooter,.ltx_bibliography,
   .ltx_authors,.mt-content-footer`;
 const LINK_SECTION =

@@ -1,9 +1,11 @@
 // Readability is made for news and judges elements by their names. On a lesson that would drop a
 // section called "extracellular-matrix" as an extra, or a worked example as an aside.
+import { countWords } from '@gistling/shared';
 import {
   all,
   HEADINGS,
   isInSentence,
+  isProse,
   isText,
   linkShare,
   namesOf,
@@ -18,14 +20,10 @@ const LESSON_BOX =
   /\b(?:note|tip|warning|callout|sidebar|topic|admonition|definition|example|theorem|lemma|proof|remark|key (?:points?|terms?|takeaways?|facts?))\b/;
 /** Classes that tell a post's topic or an element's styling, not what the element is. */
 const BESIDE_THE_POINT = /(?:^|\s)(?:(?:category|tag|overflow|scroll)-|\w+:)\S+/g;
-const PROSE_CHARS = 80;
+const CLAUSE_WORDS = 7;
 
 function forgetNames(element: Element): void {
   for (const name of ['class', 'id', 'role']) element.removeAttribute(name);
-}
-
-export function isProse(element: Element): boolean {
-  return textOf(element).length >= PROSE_CHARS && linkShare(element) < 0.5;
 }
 
 /** Drops the names that only repeat what a part is about. */
@@ -56,7 +54,8 @@ function unwrapAround(element: Element): void {
 /** Joins a run of like sections, of which Readability might keep only the longest. */
 function joinSections(body: Element): void {
   const sections = new Set<Element>(
-    all(body, 'h2:first-child,h3:first-child,h4:first-child')
+    all(body, 'h2,h3,h4')
+      .filter((heading) => !heading.previousElementSibling)
       .filter((heading) => !heading.querySelector('a[href]:not([href^="#"])'))
       .flatMap((heading) => heading.parentElement ?? [])
       .filter(
@@ -77,7 +76,7 @@ function joinSections(body: Element): void {
 function isParagraph(element: Element): boolean {
   if (element.localName !== 'div') return element.localName === 'p';
   return [...element.childNodes].some(
-    (node) => isText(node) && textOf(node).length > PROSE_CHARS / 2,
+    (node) => isText(node) && countWords(node.data) >= CLAUSE_WORDS,
   );
 }
 
@@ -90,6 +89,7 @@ function keepBoxes(body: Element): void {
       (other) => other && (kept.has(other) || isParagraph(other) || other.matches('pre,h2,h3,h4')),
     );
     if (!isInFlow || linkShare(box) > 0.3) continue;
+    all(box, '[class]').forEach(forgetNames);
     const section = box.ownerDocument.createElement('section');
     box.replaceWith(section);
     section.append(box);

@@ -17,14 +17,14 @@ const TOPICS = [
   /partner|partenaire|socios|parceiro|vendor|third.part|партн|合作伙伴|شركا/i,
 ];
 const SITE_SPEAKS =
-  /(?<!\p{L})(?:we|our|wir|unsere?|nous|nos|nuestr[oa]s|u(?:tiliza|sa)mos|noi|nostri|utilizziamo|wij|onze|nasz\p{L}*|мы|نستخدم|نحن)(?!\p{L})|我们|我們|当社|当サイト|당사/iu;
+  /(?<!\p{L})(?:we (?:and|also|use|set|store|process|share|value|care|need your|ask)|our (?:\d+ )?(?:partners|(?:web)?site|services|cookie|privacy|use of)|this (?:web)?site (?:uses|needs|sets|and)|your consent|wir|unsere?|nous|nos|nuestr[oa]s|u(?:tiliza|sa)mos|noi|nostri|utilizziamo|wij|onze|nasz\p{L}*|мы|نستخدم|نحن)(?!\p{L})|本网站|本網站|我[们們]使用|当社|当サイト|당사/iu;
 const ACCEPTS =
   /accept|agree|allow|consent|got it|^ok\b|akzeptier|zustimm|einverstanden|acept|accett|aceit|akkoord|zgadzam|приня|соглас|同意|接受|동의|قبول|موافق/i;
 const NOTICE_NAME = /\b(?:cookies?|consent|gdpr|cmp|onetrust|didomi|cookiebot|usercentrics)\b/;
 const CONTROLS =
   'button,[role="button"],input[type="submit"],input[type="button"],a[class*="btn"],a[class*="button"]';
 const BARRIER =
-  /(?:please|need to|must) (?:enable|turn on) javascript|enable javascript and cookies|(?:verify|verifying|confirm|prove) (?:that )?you(?: are|'re|’re) (?:a human|human|not a (?:ro)?bot)|unusual traffic from your|checking your browser|(?:disable|turn off) your ad ?blocker|(?:subscribe|sign in|log in) to (?:continue|keep) reading/i;
+  /(?:please|need to|must) (?:enable|turn on) javascript(?! to (?:view|watch|play))|enable javascript and cookies|(?:verify|verifying|confirm|prove) (?:that )?you(?: are|'re|’re) (?:a human|human|not a (?:ro)?bot)|unusual traffic from your|checking your browser|(?:disable|turn off) your ad ?blocker/i;
 
 function readsAsNotice(paragraphs: string[], leastTopics: number): boolean {
   const text = paragraphs.join('\n');

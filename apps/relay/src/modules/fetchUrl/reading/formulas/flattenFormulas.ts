@@ -7,7 +7,7 @@ import { mathmlOfDrawing } from './mathjax';
 import { mathmlToLatex } from './mathml';
 
 const RENDERINGS = '.katex,mjx-container,.mwe-math-element,.MathJax,.MathJax_SVG,.MathJax_CHTML';
-const DRAWINGS = '.vlist,mjx-math,svg';
+const DRAWINGS = '.vlist,.mrow,.mjx-math,mjx-math,svg';
 const UNREAD_FORMULA = '[formula]';
 const SOURCE_ATTRIBUTES = ['data-tex', 'data-latex', 'data-math', 'data-formula'];
 const FORMULAS = [
@@ -22,6 +22,7 @@ const VERBATIM = new Set(['pre', 'code', 'kbd', 'samp', 'tt', 'script', 'style',
 const DELIMITER = /\\[([]|\$\$|\$[^$]{0,200}\\[a-z]/i;
 const BARE_ENVIRONMENT =
   /(?<!(?:\$|\\\[)\s{0,20})\\begin\{((?:equation|align|gather)\*?)\}[^]{1,4000}?\\end\{\1\}/g;
+const DISPLAY_EDGES = /\$\$|(?<!\\)\\[[\]]|\\(?:begin|end)\{(?:equation|align|gather)\*?\}/g;
 const MACRO_DEFINITIONS = /\\\(\s*\\(?:(?:re)?newcommand|def|definecolor)\b[^]{0,4000}?\\\)/g;
 
 function pictureSource(picture: Element): string | null {
@@ -73,7 +74,10 @@ function flattenMarkedFormulas(body: Element): void {
       isBlock(whole) || formula.matches(DISPLAYED) || formula.querySelector(DISPLAYED);
     replaceWithText(whole, latexText(latex), displayed ? 'p' : 'span');
   }
-  // Pandoc and Markdown renderers leave the source, without delimiters, for a script to typeset.
+}
+
+/** Pandoc and Markdown renderers leave the source, without delimiters, for a script to typeset. */
+function flattenBareSources(body: Element): void {
   for (const source of all(body, '.math.inline,.math.display,.language-math')) {
     const latex = textOf(source);
     if (!source.firstElementChild && !/^(?:\$|\\[([])/.test(latex)) {
@@ -84,11 +88,7 @@ function flattenMarkedFormulas(body: Element): void {
 
 /** Blog editors put a line break element at each line end of a displayed formula. */
 function joinBrokenFormula(text: Text): void {
-  const isOpen = (): boolean =>
-    (text.data.match(/\$\$|(?<!\\)\\[[\]]|\\(?:begin|end)\{(?:equation|align|gather)\*?\}/g) ?? [])
-      .length %
-      2 ===
-    1;
+  const isOpen = (): boolean => (text.data.match(DISPLAY_EDGES) ?? []).length % 2 === 1;
   for (let lines = 0; lines < 40 && text.nextSibling?.nodeName === 'BR' && isOpen(); lines += 1) {
     const line = text.nextSibling.nextSibling;
     if (!line || !isText(line)) return;
@@ -114,6 +114,7 @@ function flattenTypedFormulas(element: Element, delimiter: RegExp): void {
 
 export function flattenFormulas(document: Document): void {
   const typesets = all(document, 'script,link').some((tag) => /mathjax|katex/i.test(tag.outerHTML));
+  flattenBareSources(document.body);
   // Only on a page that typesets can a lone dollar sign open a formula with no command in it.
   flattenTypedFormulas(document.body, typesets ? /\$|\\[([]/ : DELIMITER);
   flattenMarkedFormulas(document.body);

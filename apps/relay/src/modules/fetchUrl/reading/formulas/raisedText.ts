@@ -1,19 +1,19 @@
 // Raised and lowered text. An exponent must stay one, and a footnote mark must never become one.
-import { all, isBlock, replaceWithText, textOf } from '../dom';
+import { all, isBlock, replaceWithText, textOf, type Side } from '../dom';
 import { latexText, literal } from './latexText';
 
 const RAISED = 'sup,.superscript,span[style*="vertical-align"][style*="super"]';
 const LOWERED = 'sub,.subscript,span[style*="vertical-align"][style*="sub"]';
 const NOTE_MARKS = `sup.reference,sup.noprint,.mw-ref,.footnote-ref,.footnote-reference,
   .footnote-anchor,.footnoteRef,.ltx_note,[role="doc-noteref"],[data-type="footnote-link"],
-  a[rel="footnote"],sup[id*="fnref"],sup[class*="footnote"],sup[class*="cit"]`;
+  a[rel="footnote"],sup[id*="fnref"],sup[class*="footnote"],sup[class*="cite"],sup.citation`;
 const NOTE_NUMBERS = /^\d{1,3}(?: ?[,–-] ?\d{1,3})*$/;
 const ORDINAL_ENDING = /^(?:st|nd|rd|th|er|re|ère|ème|nde?)$/;
-const SYMBOL = /^[®™©℠*†‡°]+$/;
+const NEVER_A_POWER = /^(?:[®™©℠*†‡°]+|\[.*\])$/;
 const CONTEXT_CHARS = 40;
 
 /** The text beside an element on the same line. */
-function beside(element: Element, side: 'previousSibling' | 'nextSibling'): string {
+function beside(element: Element, side: Side): string {
   let text = '';
   let node: Node | null = element;
   for (let steps = 0; node && steps < 20 && text.length < CONTEXT_CHARS; steps += 1) {
@@ -42,10 +42,12 @@ function isLinkedNote(raised: Element): boolean {
 
 /** Whether a raised number stands where no power could: after a sentence, a year or a plain word. */
 function followsProse(before: string, after: string): boolean {
-  if (/^\p{Lu}/u.test(after)) return false;
-  if (/[.,;:!?”"’»。，；] ?$|(?<![\d.,])(?:1[5-9]|20)\d\d\)?$/.test(before)) return true;
-  const isQuantity = /(?:\d|\bper) ?\p{L}+$/u.test(before) || /[=×·/+÷∝]/.test(before + after);
-  return /\p{Ll}{4}\)?$/u.test(before) && !/(?:sinh|cosh|tanh|cosec)$/.test(before) && !isQuantity;
+  const opensIsotopeOrFraction = /^(?:[\p{Lu}\p{No}√]| ?[/⁄])/u.test(after);
+  if (opensIsotopeOrFraction) return false;
+  if (/[.,;:!?%”"»。，；] ?$/.test(before)) return true;
+  const isQuantity = /(?:\d|\bper) ?\p{L}+$|(?:sinh|cosh|tanh|cosec)$/u.test(before);
+  if (isQuantity || /[=×·/+÷∝]/.test(before + after)) return false;
+  return /(?:\p{Ll}{4}|(?<![\d.,])(?:1[5-9]|20)\d\d)\)?$/u.test(before);
 }
 
 function script(mark: '^' | '_', text: string, after: string): string {
@@ -56,9 +58,10 @@ function script(mark: '^' | '_', text: string, after: string): string {
 
 function raisedText(raised: Element): string {
   const text = textOf(raised);
-  if (/^\[.*\]$/.test(text) || isLinkedNote(raised)) return '';
+  if (isLinkedNote(raised)) return '';
   const [before, after] = [beside(raised, 'previousSibling'), beside(raised, 'nextSibling')];
-  if (SYMBOL.test(text) || (ORDINAL_ENDING.test(text) && /[\dIVXn]$/.test(before))) return text;
+  if (NEVER_A_POWER.test(text) || (ORDINAL_ENDING.test(text) && /[\dIVXn]$/.test(before)))
+    return text;
   if (text === 'o' && /\d ?$/.test(before)) return '°';
   if (NOTE_NUMBERS.test(text) && followsProse(before, after)) return `[${text}]`;
   return script('^', text, after);
@@ -66,12 +69,10 @@ function raisedText(raised: Element): string {
 
 /** Wikipedia stacks a charge over a count, as in SO₄²⁻; on one line the lower comes first. */
 function unstack(body: Element): void {
-  const stacks = new Set([
-    ...all(body, '.template-chem2-su'),
-    ...all(body, 'span > sup:first-child + br + sub:last-child').map((sub) => sub.parentElement),
-  ]);
-  for (const stack of stacks) {
-    if (!stack) continue;
+  const stacks = all(body, 'span > br')
+    .filter((br) => br.previousSibling?.nodeName === 'SUP' && br.nextSibling?.nodeName === 'SUB')
+    .flatMap((br) => br.parentElement ?? []);
+  for (const stack of new Set([...all(body, '.template-chem2-su'), ...stacks])) {
     const [upper, lower] = [textOf(stack.firstElementChild), textOf(stack.lastElementChild)];
     if (textOf(stack).replaceAll(' ', '') !== (upper + lower).replaceAll(' ', '')) continue;
     replaceWithText(stack, script('_', lower, '') + script('^', upper, ''));
