@@ -1,13 +1,19 @@
 // Decides which parts of a document travel with a question.
-import type { ChatTurn, TextRange } from '@gistling/shared';
+import { CHAT_WORDS, type ChatTurn, type TextRange } from '@gistling/shared';
 import type { PassageIndex } from './passageIndex';
-import { readQuestion } from './question';
-import { scoreUnits } from './relevance';
-import { Selection } from './selection';
+import { stemPattern } from './patterns';
+import { readQuestion, type Asked } from './question';
+import { rankUnits } from './relevance';
+import { Selection } from './Selection';
+import { sectionNamed, spreadOver } from './spread';
 
-const HISTORY_WEIGHT = 0.4;
-
-const highest = (scores: Float64Array): number => scores.reduce((a, b) => Math.max(a, b), 0);
+/** How many words go to the best matches; the rest are spread across the text. */
+function wordsForMatches({ concordance }: PassageIndex, { terms, overview }: Asked): number {
+  // "Summarise that" may mean the last answer, so the conversation keeps a little room.
+  if (terms.length === 0) return overview ? CHAT_WORDS / 10 : CHAT_WORDS;
+  const isFound = terms.some((term) => concordance.vocabulary.includes(stemPattern(term)));
+  return isFound && !overview ? CHAT_WORDS : CHAT_WORDS / 2;
+}
 
 /** Ranges in document order that fit one chat request; none only if the text has no words. */
 export function choosePassages(
@@ -15,22 +21,18 @@ export function choosePassages(
   question: string,
   history: readonly ChatTurn[],
 ): TextRange[] {
-  const selection = new Selection(index.units);
-  const { terms, wholeText } = readQuestion(question);
-  if (!wholeText) {
-    const own = scoreUnits(index, terms);
-    const earlier = scoreUnits(
-      index,
-      readQuestion(history.map((turn) => turn.content).join(' ')).terms,
-    );
-    const weight = (HISTORY_WEIGHT * (highest(own) || 1)) / (highest(earlier) || 1);
-    const scores = own.map((score, unit) => score + weight * earlier[unit]!);
-    const matching = [...scores.keys()].filter((unit) => scores[unit]! > 0);
-    for (const unit of matching.sort((a, b) => scores[b]! - scores[a]!)) selection.take(unit);
+  const { whole, units } = index;
+  if (whole) return [whole];
+  const asked = readQuestion(question);
+  const selection = new Selection(units);
+
+  const section = asked.overview && asked.namesTopic && sectionNamed(units, asked.terms);
+  if (section) spreadOver(selection, units, section);
+
+  const wordLimit = section ? CHAT_WORDS : wordsForMatches(index, asked);
+  for (const unit of rankUnits(index, asked, history)) {
+    if (!selection.take(unit, wordLimit)) break;
   }
-  const size = index.units.length;
-  for (let parts = 1; parts < 2 * size; parts *= 2) {
-    for (let part = 0; part < parts; part += 1) selection.take(Math.floor((part * size) / parts));
-  }
+  spreadOver(selection, units, { from: 0, to: units.length });
   return selection.ranges();
 }

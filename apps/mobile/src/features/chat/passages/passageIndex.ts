@@ -1,54 +1,25 @@
-// Where each term of a document stands. Stems and word parts are looked up when a question asks.
-import { fold, forEachToken } from './terms';
+// Everything about a document that choosing passages needs, worked out once.
+import { CHAT_WORDS, MAX_CHARS_PER_WORD, trimRange, type TextRange } from '@gistling/shared';
+import { concordanceOf, type Concordance } from './concordance';
+import { scalesOf, type Scale } from './scales';
 import { unitsOf, type Unit } from './units';
 
 export interface PassageIndex {
+  /** All of the text, if one request can hold it. */
+  whole: TextRange | null;
   units: Unit[];
-  /** Every distinct term between spaces, so that one string search finds any part of a word. */
-  vocabulary: string;
-  /** For each term, the offset of the space before it in `vocabulary`. */
-  termOffsets: number[];
-  /** For each term, the unit of each of its occurrences. */
-  postings: number[][];
+  scales: Scale[];
+  concordance: Concordance;
 }
 
 export function indexPassages(text: string): PassageIndex {
   const units = unitsOf(text);
-  const byToken = new Map<string, number[]>();
-  units.forEach(({ start, end }, unit) => {
-    forEachToken(text.slice(start, end), (token) => {
-      const posting = byToken.get(token);
-      if (posting) posting.push(unit);
-      else byToken.set(token, [unit]);
-    });
-  });
-  const terms = Array.from(byToken.keys(), fold);
-  let offset = 0;
-  const termOffsets = terms.map((term) => (offset += term.length + 1) - term.length - 1);
+  const words = units.reduce((sum, unit) => sum + unit.words, 0);
+  const fits = words > 0 && words <= CHAT_WORDS && text.length <= CHAT_WORDS * MAX_CHARS_PER_WORD;
   return {
+    whole: fits ? trimRange(text, 0, text.length) : null,
     units,
-    vocabulary: ` ${terms.join(' ')} `,
-    termOffsets,
-    postings: [...byToken.values()],
+    scales: scalesOf(units),
+    concordance: concordanceOf(text, units),
   };
-}
-
-function termAt(termOffsets: number[], offset: number): number {
-  let low = 0;
-  for (let high = termOffsets.length - 1; low < high;) {
-    const middle = (low + high + 1) >> 1;
-    if (termOffsets[middle]! <= offset) low = middle;
-    else high = middle - 1;
-  }
-  return low;
-}
-
-/** The postings of the terms that hold `pattern`, in which a space stands for a term's edge. */
-export function postingsOf(index: PassageIndex, pattern: string): number[][] {
-  const { vocabulary, termOffsets, postings } = index;
-  const found: number[][] = [];
-  for (let at = vocabulary.indexOf(pattern); at >= 0; at = vocabulary.indexOf(pattern, at + 1)) {
-    found.push(postings[termAt(termOffsets, at)]!);
-  }
-  return found;
 }

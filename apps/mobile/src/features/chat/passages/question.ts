@@ -1,25 +1,41 @@
-// Reads what a question asks about: a topic, the whole text, or nothing of its own.
-import { QUESTION_WORDS } from './questionWords';
-import { fold, termsOf } from './terms';
+// Reads what a question asks for: a topic, an overview, both, or nothing of its own ("and why?").
+import { readWords, type Role, type Word } from './questionWords/readWords';
+import { termsOf } from './terms';
 
 export interface Asked {
-  /** The distinct terms that name a topic; none in "and why?". */
+  /** An ISO 639-1 code, guessed from the question words; English where there are none. */
+  language: string;
+  /** All of its terms, in order. */
+  wording: string[];
+  /** The distinct terms worth looking for. */
   terms: string[];
-  wholeText: boolean;
+  /** False where those are only general words, as in "put that in simple terms". */
+  namesTopic: boolean;
+  /** Whether it wants a broad view: of the topic, or of the whole text if it names none. */
+  overview: boolean;
 }
 
-const wordSet = (list: string): Set<string> => new Set(fold(list).split(/\s+/));
-const LANGUAGES = Object.values(QUESTION_WORDS).map(({ filler, overview }) => ({
-  filler: wordSet(filler),
-  overview: wordSet(overview),
-}));
+/** The 3 of "in 3 sentences", unlike that of "chapter 3's main points". */
+function isAmount({ term }: Word, at: number, all: Word[]): boolean {
+  return /^\d{1,3}$/.test(term) && all[at + 1]?.role === 'general' && all[at - 1]?.role !== 'text';
+}
 
 export function readQuestion(question: string): Asked {
-  const all = termsOf(question);
-  const readings = LANGUAGES.map(({ filler, overview }) => {
-    const terms = [...new Set(all)].filter((term) => !filler.has(term));
-    const wholeText = terms.length > 0 && terms.every((term) => overview.has(term));
-    return { terms: wholeText ? [] : terms, wholeText };
-  });
-  return readings.reduce((best, next) => (next.terms.length < best.terms.length ? next : best));
+  const wording = termsOf(question);
+  const reading = readWords(question, wording);
+  const words = reading.words.filter(
+    (word, at, all) => word.role !== 'filler' && !isAmount(word, at, all),
+  );
+  const withRole = (role: Role): Word[] => words.filter((word) => word.role === role);
+  const namesTopic = withRole('topic').length > 0;
+  const overview =
+    withRole('summary').length > 0 ||
+    (withRole('text').length > 0 && !namesTopic) ||
+    words.some(({ role }, at) => role === 'general' && words[at + 1]?.role === 'general');
+
+  // "What does the text say about keys?" and "What is the text's theme?" look alike.
+  const mayBeTopic = !namesTopic && words.length === withRole('text').length + 1;
+  const sought = overview ? withRole(mayBeTopic ? 'general' : 'topic') : words;
+  const terms = [...new Set(sought.map(({ term }) => term))];
+  return { language: reading.language, wording, terms, namesTopic, overview };
 }

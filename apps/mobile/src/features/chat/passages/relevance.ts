@@ -1,33 +1,95 @@
-// Scores every unit against a set of terms: BM25 over the unit and over windows around it.
-import { postingsOf, type PassageIndex } from './passageIndex';
-import { isUnspaced, stemOf } from './terms';
+// Ranks a document's units by how likely each is to hold the answer.
+import { CHAT_HISTORY_MESSAGES, type ChatTurn } from '@gistling/shared';
+import { unitsMatching } from './concordance';
+import type { PassageIndex } from './passageIndex';
+import { exactPattern, partPatterns, stemPattern } from './patterns';
+import { readQuestion, type Asked } from './question';
+import { ScoreSheet } from './ScoreSheet';
 
-/** How many units on each side a window reaches. */
-const REACHES = [0, 1, 4, 16];
-const SATURATION = 1;
+/** Against a match of the stem, or of two neighbouring words, which count 1. */
+const EXACT_WEIGHT = 0.7;
+const ALL_PARTS_WEIGHT = 1.5;
 
-function patternsOf(term: string): string[] {
-  if (isUnspaced(term)) return [term];
-  const stem = stemOf(term);
-  return [` ${term} `, stem.length > 3 || !term.startsWith(stem) ? stem : ` ${stem}`];
-}
+/** The conversation adds at most about as much as one rare word of the question. */
+const HISTORY_CAP = 3.2;
+/** What an exchange counts against the one after it. */
+const HISTORY_FADE = 0.6;
+const TERMS_PER_TURN = 60;
 
-export function scoreUnits(index: PassageIndex, terms: readonly string[]): Float64Array {
-  const size = index.units.length;
-  const scores = new Float64Array(size);
-  for (const pattern of terms.flatMap(patternsOf)) {
-    const before = new Int32Array(size + 1);
-    for (const posting of postingsOf(index, pattern))
-      for (const unit of posting) before[unit + 1]! += 1;
-    for (let unit = 0; unit < size; unit += 1) before[unit + 1]! += before[unit]!;
-    for (const reach of REACHES) {
-      const counts = scores.map(
-        (_, unit) => before[Math.min(size, unit + reach + 1)]! - before[Math.max(0, unit - reach)]!,
-      );
-      const holding = counts.filter(Boolean).length;
-      const rarity = Math.log((size + 1) / (holding + 0.5));
-      counts.forEach((count, unit) => (scores[unit]! += (rarity * count) / (count + SATURATION)));
+/** How far the best matches outweigh middling ones. */
+const SHARPNESS = 6;
+/** The share of its standing that a unit passes to each neighbour. */
+const SPILL = 0.45;
+const NEGLIGIBLE = 0.01;
+
+const highest = (scores: Float64Array): number => scores.reduce((a, b) => Math.max(a, b), 0) || 1;
+
+function questionScores(index: PassageIndex, { terms, wording }: Asked): Float64Array {
+  const { concordance } = index;
+  const sheet = new ScoreSheet(index);
+  for (const term of terms) {
+    const hits = unitsMatching(concordance, stemPattern(term));
+    const weight = sheet.topicality(hits);
+    sheet.add(hits, weight);
+    sheet.add(unitsMatching(concordance, exactPattern(term)), weight * EXACT_WEIGHT);
+    const parts = partPatterns(term);
+    for (const part of parts) {
+      sheet.add(unitsMatching(concordance, part), (weight * ALL_PARTS_WEIGHT) / parts.length);
     }
   }
-  return scores;
+  const stems = terms.length > 0 ? wording.map(stemPattern) : [];
+  stems.slice(1).forEach((stem, at) => sheet.add(unitsMatching(concordance, stem, stems[at]), 1));
+  return sheet.unitScores();
+}
+
+function historyScores(index: PassageIndex, history: readonly ChatTurn[]): Float64Array {
+  const weights = new Map<string, number>();
+  const newestFirst = history.slice(-CHAT_HISTORY_MESSAGES).reverse();
+  newestFirst.forEach(({ content }, age) => {
+    const { terms } = readQuestion(content);
+    const sample = terms.filter((_, at) => at % Math.ceil(terms.length / TERMS_PER_TURN) === 0);
+    // A long answer on an earlier topic must not outvote a short one on the latest.
+    const weight = HISTORY_FADE ** Math.floor(age / 2) / Math.sqrt(sample.length);
+    for (const stem of sample.map(stemPattern))
+      weights.set(stem, (weights.get(stem) ?? 0) + weight);
+  });
+  const sheet = new ScoreSheet(index);
+  weights.forEach((weight, stem) => {
+    const hits = unitsMatching(index.concordance, stem);
+    sheet.add(hits, weight * sheet.topicality(hits));
+  });
+  return sheet.unitScores();
+}
+
+/** An answer often stands a sentence or two away from the words that were asked. */
+function withNeighbours(own: Float64Array): Float64Array {
+  const total = own.slice();
+  let forward = 0;
+  let backward = 0;
+  for (let ahead = 1, behind = own.length - 2; behind >= 0; ahead += 1, behind -= 1) {
+    forward = (forward + own[ahead - 1]!) * SPILL;
+    backward = (backward + own[behind + 1]!) * SPILL;
+    total[ahead]! += forward;
+    total[behind]! += backward;
+  }
+  return total;
+}
+
+/** The positions of the units that bear on the question or the conversation, best first. */
+export function rankUnits(
+  index: PassageIndex,
+  asked: Asked,
+  history: readonly ChatTurn[],
+): number[] {
+  const earlier = historyScores(index, history);
+  const historyWeight = (HISTORY_CAP * Math.log(index.units.length)) / highest(earlier);
+  const scores = questionScores(index, asked).map(
+    (own, unit) => own + historyWeight * earlier[unit]!,
+  );
+  const best = highest(scores);
+  const standing = withNeighbours(scores.map((score) => Math.expm1((SHARPNESS * score) / best)));
+  return index.units
+    .map((_, unit) => unit)
+    .filter((unit) => standing[unit]! > NEGLIGIBLE)
+    .sort((a, b) => standing[b]! - standing[a]!);
 }

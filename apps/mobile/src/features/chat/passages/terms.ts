@@ -27,9 +27,8 @@ function kindOf(codePoint: number): number {
   return kind;
 }
 
-export function isUnspaced(term: string): boolean {
-  return IS_UNSPACED.test(term);
-}
+export const isUnspaced = (term: string): boolean => IS_UNSPACED.test(term);
+export const isIdeographic = (term: string): boolean => IS_IDEOGRAPHIC.test(term);
 
 function visitGrams(run: string, size: number, visit: (token: string) => void): void {
   for (let at = 0; at === 0 || at + size <= run.length; at += 1) visit(run.slice(at, at + size));
@@ -52,39 +51,23 @@ export function forEachToken(text: string, visit: (token: string) => void): void
   }
 }
 
-const NOT_ASCII = /[^ -~]/;
-/** Accents, Hebrew and Arabic vowel signs, the nukta and the soft hyphen: often left out in typing. */
+/** Accents, Hebrew and Arabic vowel signs, the nukta and the soft hyphen: often not typed. */
 const OPTIONAL_MARKS = /[\u0300-\u036f\u0591-\u05c7\u064b-\u065f\u0670\u093c\u0640\u00ad]/g;
+const PLAIN_LETTERS: Record<string, string> = { ß: 'ss', ı: 'i', ł: 'l', ς: 'σ', ة: 'ه', ى: 'ي' };
+const VARIANT_LETTER = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
 
-/** One spelling for what differs only in case, accents, width or an Arabic final letter. */
+/** One spelling for what differs only in case, accents, width or the form of a letter. */
 export function fold(text: string): string {
-  if (!NOT_ASCII.test(text)) return text.toLowerCase();
   return text
     .normalize('NFKD')
     .toLowerCase()
     .replace(OPTIONAL_MARKS, '')
     .normalize('NFC')
-    .replace(/ß/g, 'ss')
-    .replace(/ı/g, 'i')
-    .replace(/ة/g, 'ه')
-    .replace(/ى/g, 'ي');
+    .replace(VARIANT_LETTER, (letter) => PLAIN_LETTERS[letter]!);
 }
 
 export function termsOf(text: string): string[] {
-  const terms: string[] = [];
-  forEachToken(text, (token) => terms.push(fold(token)));
-  return terms.filter(Boolean);
-}
-
-const AFFIXES = [
-  /(?<=...)(?:ations?|ions?|ings?|ungen|ung|ie[sd]|ed|ly|e[mnr]|[aeo]s|(?<!s)s|[aeioy])$/,
-  /(?<=...)(?:[аяыи]ми|[ое]го|[ое]му|[аеиоуыя][вемхюяи]|[аеиоуыьюя])$/,
-  /^(?:[وف]?(?:[بك]?ال|لل)(?=..)|و(?=...))/,
-  /(?<=...)(?:ها|ان|ات|ون|ين|يه|ه|ي|ا)$/,
-  /(?<=..)(?:ियों|ियां|ों|ें|[ािीुूेो])$/,
-];
-
-/** The term without a common inflection. Rough on purpose: a stem is matched as a beginning. */
-export function stemOf(term: string): string {
-  return AFFIXES.reduce((stem, affix) => stem.replace(affix, ''), term);
+  const tokens: string[] = [];
+  forEachToken(text, (token) => tokens.push(token));
+  return fold(tokens.join('\n')).split('\n').filter(Boolean);
 }

@@ -13,21 +13,23 @@ export class Selection {
 
   constructor(private readonly units: readonly Unit[]) {}
 
-  /** Takes the unit at `position` unless the request would then be too large. */
-  take(position: number, wordLimit = CHAT_WORDS): void {
-    const unit = this.units[position];
-    if (!unit || this.words + unit.words > wordLimit || this.taken.has(position)) return;
+  /** Takes the unit at `position`; false if the request would then be too large. */
+  take(position: number, wordLimit = CHAT_WORDS): boolean {
+    if (this.taken.has(position)) return true;
+    const unit = this.units[position]!;
+    if (this.words + unit.words > wordLimit) return false;
     const gaps = [
       this.taken.has(position - 1) ? this.gapBefore(position) : Infinity,
       this.taken.has(position + 1) ? this.gapBefore(position + 1) : Infinity,
     ].filter((gap) => gap <= JOINED_GAP_CHARS);
     const chars = gaps.reduce((sum, gap) => sum + gap, this.chars + unit.end - unit.start);
     const chunks = this.chunks + 1 - gaps.length;
-    if (chars > wordLimit * MAX_CHARS_PER_WORD || chunks > MAX_CHUNKS) return;
+    if (chars > wordLimit * MAX_CHARS_PER_WORD || chunks > MAX_CHUNKS) return false;
     this.taken.add(position);
     this.words += unit.words;
     this.chars = chars;
     this.chunks = chunks;
+    return true;
   }
 
   ranges(): TextRange[] {
