@@ -37,6 +37,11 @@ export async function composeReading(
       return text === '' ? [] : { kind: 'text', text };
     },
   );
-  const title = chooseTitle(laidOut.get(1)?.flat(3) ?? [], bodySize, statedTitle, join);
+  const opening = {
+    lines: laidOut.get(1)?.flat(3) ?? [],
+    text: parts[0]?.kind === 'text' ? parts[0].text : '',
+    bodySize,
+  };
+  const title = chooseTitle(opening, statedTitle, join);
   return { refusal: null, title, parts };
 }

@@ -39,6 +39,23 @@ export interface TextPage {
 
 export type Span = Pick<Box, 'left' | 'right'>;
 
+export interface Shape extends Span {
+  middle: number;
+  height: number;
+}
+
+/** What a page shows besides its text, in the frame of upright text. */
+export interface Artwork {
+  /** The pictures' area as a share of the page's. */
+  pictureShare: number;
+  /** How many numbers describe its curves. A drawn letter takes about 100. */
+  pathLength: number;
+  /** Thin horizontal lines. */
+  rules: Shape[];
+  /** Small discs and squares. */
+  dots: Shape[];
+}
+
 export const topOf = (box: Box): number => box.baseline - 0.7 * box.size;
 export const bottomOf = (box: Box): number => box.baseline + 0.1 * box.size;
 export const widthOf = (span: Span): number => span.right - span.left;

@@ -24,6 +24,8 @@ function createPause(signal?: AbortSignal): () => Promise<void> {
 const refusalFor = (error: Error): PdfRefusal =>
   error.name === 'PasswordException' ? 'password' : 'damaged';
 
+const isFromPdfJs = (error: unknown) => /Exception$/.test((error as Error).name);
+
 const isCutShort = (bytes: Uint8Array) =>
   !String.fromCharCode(...bytes.subarray(-2048)).includes('%%EOF');
 
@@ -47,7 +49,8 @@ export async function readDocument(
       try {
         const page = await file.getPage(done);
         pages.push(await readPage(page).finally(() => page.cleanup()));
-      } catch {
+      } catch (error) {
+        if (!isFromPdfJs(error)) throw error;
         // Recognition may still read it, and if not, the learner is told which page is missing.
         pages.push(null);
         broken += 1;

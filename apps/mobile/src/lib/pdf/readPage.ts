@@ -1,11 +1,10 @@
 // Reads one page into lines of text.
 import type { PDFPageProxy } from 'pdfjs-dist';
-import { measureArtwork } from './engine/artwork';
-import { readGlyphRuns } from './engine/glyphRuns';
-import { readTextRuns } from './engine/textRuns';
+import { readDrawing } from './engine/readDrawing';
 import type { Line, Run, TextPage } from './geometry';
 import { buildLines, buildLinesBothWays } from './lines/buildLines';
 import { plainCharacters } from './lines/characters';
+import { turnStackedCharacters } from './lines/japanese';
 import { RIGHT_TO_LEFT } from './lines/rightToLeft';
 import { hidesTextInArtwork, isGarbled } from './recognition';
 
@@ -23,19 +22,21 @@ function mainAngle(lines: Line[]): number {
 
 /** Null for a page that needs recognition. A blank page has no lines. */
 export async function readPage(source: PDFPageProxy): Promise<TextPage | null> {
-  const runs = inPlainCharacters(await readTextRuns(source));
-  if (isGarbled(runs)) return null;
-  const lines = runs.some((run) => RIGHT_TO_LEFT.test(run.text))
-    ? buildLinesBothWays(inPlainCharacters(await readGlyphRuns(source)))
-    : buildLines(runs);
-
-  const angle = mainAngle(lines);
   const { width, height } = source.getViewport({ scale: 1 });
+  const play = await readDrawing(source);
+  const { artwork, runs: drawn } = play(false);
+  const runs = inPlainCharacters(drawn);
+  if (isGarbled(runs)) return null;
+
+  const lines = runs.some((run) => RIGHT_TO_LEFT.test(run.text))
+    ? buildLinesBothWays(inPlainCharacters(play(true).runs), artwork)
+    : buildLines(turnStackedCharacters(runs, width), artwork);
+  const angle = mainAngle(lines);
   const page = {
     number: source.pageNumber,
     angle,
     height: angle % 180 === 90 ? width : height,
     lines,
   };
-  return (await hidesTextInArtwork(page, () => measureArtwork(source))) ? null : page;
+  return hidesTextInArtwork(page, artwork) ? null : page;
 }

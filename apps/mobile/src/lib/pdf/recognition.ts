@@ -1,6 +1,5 @@
 // Decides whether a page's embedded text can stand for what the page shows.
-import type { Artwork } from './engine/artwork';
-import type { Run, TextPage } from './geometry';
+import type { Artwork, Run, TextPage } from './geometry';
 import { PAGE_NUMBER } from './layout/runningHeads';
 import { groupBy } from './lists';
 
@@ -14,6 +13,16 @@ const STRAY_SIGN = / [\u093f\u09bf\u09c7\u0a3f\u0abf\u0bc6-\u0bc8\u0d46-\u0d48]/
 const RARE_PUNCTUATION = /[!"#$%&'*+;<>?@\\^`~]/g;
 const ACCENTED = /[\u00a1-\u00ff]/g;
 
+/** Latin Extended-B, Cyrillic, Indic, Southeast Asian, Ethiopic to Mongolian, and rare Chinese. */
+const SCRIPTS = [
+  /[\u0180-\u024f]/,
+  /[\u0400-\u052f]/,
+  /[\u0900-\u0dff]/,
+  /[\u0e00-\u10ff]/,
+  /[\u1200-\u18af]/,
+  /[\u3400-\u4dbf]/,
+];
+
 const count = (text: string, pattern: RegExp) => text.length - text.replace(pattern, '').length;
 const variety = (text: string, pattern: RegExp) => new Set(text.match(pattern)).size;
 
@@ -24,7 +33,9 @@ function isGibberish(text: string): boolean {
   if (count(text, RARE_PUNCTUATION) > 0.25 * text.length)
     return variety(text, RARE_PUNCTUATION) > 5;
   if (count(text, ACCENTED) > 0.5 * text.length) return variety(text, ACCENTED) > 10;
-  const letters = (text.match(/[a-z]{4,}/gi) ?? []).join('');
+  if (SCRIPTS.filter((script) => script.test(text)).length > 3)
+    return count(text, / /g) < 0.1 * text.length;
+  const letters = [...new Set(text.match(/[a-z]{4,}/gi))].join('').replace(/(.)\1+/g, '$1');
   return (
     letters.length > Math.max(100, text.length / 3) &&
     count(letters, /[aeiouy]/gi) < 0.24 * letters.length &&
@@ -46,11 +57,12 @@ export function isGarbled(runs: Run[]): boolean {
   return garbled > Math.min(300, 0.2 * all);
 }
 
-/** `measure` is slow, and is called only for a page with next to no text. */
-export async function hidesTextInArtwork(
+/** Whether a page with next to no text shows a scan, a photograph or letters drawn as curves. */
+export function hidesTextInArtwork(
   { lines, height, angle }: TextPage,
-  measure: () => Promise<Artwork>,
-): Promise<boolean> {
+  { pictureShare, pathLength }: Artwork,
+): boolean {
+  if (pictureShare < 0.03 && pathLength < WRITING_PATH_LENGTH) return false;
   // Page numbers, and the stamps of scanners and libraries, are small and keep to the edges.
   const isSmall = (size: number) => size < 0.025 * height;
   const body = lines.filter(
@@ -61,8 +73,5 @@ export async function hidesTextInArtwork(
   );
   const characters = body.reduce((sum, line) => sum + line.text.length, 0);
   if (characters > 100 || body.some((line) => !isSmall(line.size))) return false;
-
-  const { pictureShare, pathLength } = await measure();
-  if (characters > 0) return pictureShare > 0.75;
-  return pictureShare > 0.03 || pathLength > WRITING_PATH_LENGTH;
+  return characters === 0 || pictureShare > 0.75;
 }

@@ -10,17 +10,24 @@ export interface PdfEngine {
   library: PdfJs;
 }
 
+/** The worker empties and reuses the lists of a chunk once it is sent. Their items stay as they are. */
+function copyLists(chunk: object): object {
+  const entries = Object.entries(chunk);
+  return Object.fromEntries(
+    entries.map(([key, value]) => [key, Array.isArray(value) ? value.slice() : value]),
+  );
+}
+
 /**
- * Joins pdf.js to its worker code on this thread. Its own stand-in passes `null` options to
- * `structuredClone`, at which Expo's throws and the reading hangs.
+ * Joins pdf.js to its worker code on this thread. Its own stand-in runs every message through
+ * `structuredClone`: Expo's throws at the options, so that reading hangs, and takes seconds to copy
+ * a large file.
  */
 class SameThreadPort {
   private readonly listeners = new Set<Listener>();
 
-  postMessage(message: { action?: string }, transfer?: unknown[] | null): void {
-    // A request's transferred buffer is the file, which takes seconds to clone. A stream's chunk is
-    // always cloned, since the worker goes on to reuse it.
-    const data = message.action && transfer?.length ? message : structuredClone(message);
+  postMessage(message: { chunk?: object }): void {
+    const data = message.chunk ? { ...message, chunk: copyLists(message.chunk) } : message;
     void Promise.resolve().then(() => this.listeners.forEach((listener) => listener({ data })));
   }
 
@@ -42,6 +49,17 @@ class BundledCMaps {
 async function startEngine(): Promise<PdfEngine> {
   // pdf.js makes one as it loads, and uses it only to draw.
   globalThis.DOMMatrix ??= class {} as typeof DOMMatrix;
+  // pdf.js trims each font's buffer with this, and its polyfill needs a native `structuredClone`.
+  if (!('transferToFixedLength' in ArrayBuffer.prototype)) {
+    // eslint-disable-next-line no-extend-native
+    Object.defineProperty(ArrayBuffer.prototype, 'transferToFixedLength', {
+      configurable: true,
+      writable: true,
+      value(this: ArrayBuffer, length?: number) {
+        return this.slice(0, length);
+      },
+    });
+  }
 
   const { parse, stringify } = JSON;
   const [pdfJs, { WorkerMessageHandler }] = await Promise.all([

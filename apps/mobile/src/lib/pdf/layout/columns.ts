@@ -54,17 +54,21 @@ export function untangleColumns(drawn: Line[]): Line[] {
   return lines;
 }
 
-/** The rows of a table that was drawn column by column; null if the sides are not one. */
-export function rowsAcross(left: Line[], right: Line[]): Line[][] | null {
-  const isList = (side: Line[]) => shareOf(side, ({ text }) => STARTS_LIST_ITEM.test(text)) > 0.3;
-  if (left.length < 3 || left.length * right.length > 100_000) return null;
-  if (shareOf(left, (line) => widthOf(line) < 13 * line.size) < 0.8) return null;
-  if (isProse(left) || isList(left)) return null;
+/** The rows of a table that was drawn column by column; none if these columns are no table. */
+export function rowsAcross(columns: Line[][]): Line[][][] {
+  const [labels = [], ...others] = columns;
+  const values = others.flat();
+  if (labels.length < 3 || labels.length * values.length > 100_000) return [];
+  if (shareOf(labels, (line) => widthOf(line) < 13 * line.size) < 0.8 || isProse(labels)) return [];
+  if (shareOf(labels, ({ text }) => STARTS_LIST_ITEM.test(text)) > 0.3) return [];
 
-  const starts = left.filter((line) => right.some((other) => areLevel(line, other)));
-  if (starts.length < 0.9 * left.length) return null;
+  const starts = labels.filter((label) => values.some((value) => areLevel(label, value)));
+  if (starts.length < 0.9 * labels.length) return [];
   const rowOf = (line: Line) =>
-    starts.filter((start) => start.baseline < line.baseline + line.size / 2).length;
-  const rows = [...groupBy([...left, ...right], rowOf)].sort(([a], [b]) => a - b);
-  return rows.length >= 3 ? rows.map(([, row]) => row) : null;
+    Math.max(1, starts.filter((start) => start.baseline < line.baseline + line.size / 2).length) -
+    1;
+  const cells = columns.map((column) => groupBy(column, rowOf));
+  return starts
+    .map((_, row) => cells.map((ofColumn) => ofColumn.get(row) ?? []))
+    .filter((row) => row.some((cell) => cell.length > 0));
 }

@@ -3,7 +3,7 @@
 // lines drawn one after the other belong together, as in a column or a table's row.
 import { areLevel, bottomOf, isUnder, topOf, type Line, type TextPage } from '../geometry';
 import { groupBy } from '../lists';
-import { rowsAcross, untangleColumns } from './columns';
+import { untangleColumns } from './columns';
 
 /** A line, or pieces that stand side by side: columns, or the cells of a row. */
 export type Piece = Line | Piece[][];
@@ -81,9 +81,6 @@ function order(lines: Line[], depth: number): Piece[] {
   );
 
   if (down && (!across || (down.cost <= across.cost && standSideBySide(down.parts)))) {
-    const [first = [], ...others] = down.parts;
-    const rows = rowsAcross(first, others.flat());
-    if (rows) return rows.flatMap(orderPart);
     // The cells of one row may come apart in several cuts.
     const sides = down.parts.map(orderPart);
     return [

@@ -1,7 +1,7 @@
 // Removes what belongs to the page rather than to the text: running heads, footers, page numbers
 // and watermarks. When in doubt a line stays, since a stray head misleads less than a lost line.
 import { areLevel, overlapOf, spanOf, usualSize, type Line, type TextPage } from '../geometry';
-import { groupBy, stretchesOf, type Filled } from '../lists';
+import { groupBy, shareOf, stretchesOf, type Filled } from '../lists';
 
 const PAGE_WORD = '(?:page|seite|p[áa]gina|slide|folie|стр\\.?|صفحة|p\\.|第)';
 const NUMBER = '(?:[\\d٠-٩۰-۹]{1,4}|(?=[ivx])x{0,3}(?:i[xv]|v?i{0,3}))';
@@ -109,8 +109,7 @@ export function withoutRunningHeads(pages: TextPage[]): TextPage[] {
   function isRepeatedHead(line: Line): boolean {
     const others = repeats.get(line) ?? [];
     // What a title page tags as content may serve as the head of the other pages.
-    if (!line.artifact && others.length > 0 && others.every((other) => other.artifact))
-      return false;
+    if (!line.artifact && shareOf(others, (other) => other.artifact) > 0.5) return false;
     return isModest(line) && (line.artifact || others.length >= (pages.length > 5 ? 2 : 1));
   }
 
@@ -121,9 +120,9 @@ export function withoutRunningHeads(pages: TextPage[]): TextPage[] {
     const isNumbered =
       number && !another && (countsPages || (isAtEdge && (row.length === 1 || pages.length < 3)));
     // The head beside a page number may name a section that has only this page.
-    const isHead = (line: Line) => line === number || (row.length <= 3 && isModest(line));
-    const heads = row.filter((line) => isRepeatedHead(line) || (isNumbered && isHead(line)));
-    return heads;
+    const isHead = (line: Line) =>
+      line === number || (row.length <= 3 && isModest(line) && line.artifact === number?.artifact);
+    return row.filter((line) => isRepeatedHead(line) || (isNumbered && isHead(line)));
   }
 
   return margins.map(({ page, edges }) => {
@@ -132,7 +131,10 @@ export function withoutRunningHeads(pages: TextPage[]): TextPage[] {
       for (const row of rows) {
         const heads = headsIn(row, page);
         for (const head of heads) dropped.add(head);
-        if (heads.length === 0 && !row.some((line) => repeats.has(line) || line.size < bodySize))
+        if (
+          heads.length === 0 &&
+          !row.some((line) => repeats.has(line) || line.size < bodySize || line.text.length < 2)
+        )
           break;
       }
     }

@@ -1,7 +1,7 @@
 // Finds the tables among the pieces that stand side by side, and writes them row by row.
 import { areLevel, overlapOf, spanOf, usualSize, type Line, type Span } from '../geometry';
-import { shareOf, stretchesOf } from '../lists';
-import { isProse } from './columns';
+import { lastOf, shareOf, stretchesOf, type Filled } from '../lists';
+import { isProse, rowsAcross } from './columns';
 import type { Piece } from './readingOrder';
 
 type Cell = Line[];
@@ -14,11 +14,17 @@ function linesOf(piece: Piece): Line[] {
   return Array.isArray(piece) ? piece.flat().flatMap(linesOf) : [piece];
 }
 
-/** Null for a line, and for columns of text. */
-function cellsOf(piece: Piece): Cell[] | null {
+/** A cell that spans several rows is repeated in each. Null for a line, and for columns of text. */
+function rowsOf(piece: Piece): Filled<Cell[]> | null {
   if (!Array.isArray(piece)) return null;
   const cells = piece.map((side) => side.flatMap(linesOf));
-  return cells.some((cell) => cell.length > MOST_CELL_LINES) ? null : cells;
+  const spanning = cells.slice(0, -1);
+  const spanned = (piece[piece.length - 1] ?? []).map(rowsOf);
+  if (spanned.length > 1 && !spanned.includes(null) && spanning.flat().length <= 3)
+    return spanned.flatMap((rows) => rows ?? []).map((row) => [...spanning, ...row]) as Filled<
+      Cell[]
+    >;
+  return cells.some((cell) => cell.length > MOST_CELL_LINES) ? null : [cells];
 }
 
 function guttersOf(row: Cell[]): Span[] {
@@ -60,9 +66,11 @@ function isTable(rows: Table): boolean {
   return rows.length > 1 && shareOf(rows, isFormula) < 0.7 && !rows.flat().every(isProse);
 }
 
-/** A row that is part of no table is either one line with wide gaps, or columns. */
+/** What is not a row of a table is a whole table, columns of text, or one line with wide gaps. */
 function unfold(piece: Piece): (Line | Table)[] {
   if (!Array.isArray(piece)) return [piece];
+  const rows = rowsAcross(piece.map((side) => side.flatMap(linesOf)));
+  if (isTable(rows)) return [rows];
   const lines = linesOf(piece);
   const [first] = lines;
   if (!first || !lines.every((line) => areLevel(line, first))) return piece.flatMap(findTables);
@@ -71,12 +79,12 @@ function unfold(piece: Piece): (Line | Table)[] {
 }
 
 export function findTables(pieces: Piece[]): (Line | Table)[] {
-  const candidates = pieces.map((piece) => ({ piece, cells: cellsOf(piece) }));
+  const candidates = pieces.map((piece) => ({ piece, rows: rowsOf(piece) }));
   return stretchesOf(
     candidates,
-    (row, above) => !!row.cells && !!above.cells && shareGutter(row.cells, above.cells),
+    ({ rows }, above) => !!rows && !!above.rows && shareGutter(rows[0], lastOf(above.rows)),
   ).flatMap((stretch) => {
-    const rows = stretch.map(({ cells }) => cells ?? []);
+    const rows = stretch.flatMap((candidate) => candidate.rows ?? []);
     return isTable(rows) ? [withEmptyCells(rows)] : stretch.flatMap(({ piece }) => unfold(piece));
   });
 }

@@ -1,12 +1,14 @@
 // From a page's runs to its lines of text.
-import { topOf, usualSize, type Line, type Run } from '../geometry';
+import { topOf, usualSize, type Artwork, type Line, type Run, type Span } from '../geometry';
 import { shareOf } from '../lists';
-import { flattenFractions } from './fractions';
-import { gatherRuns, lowerTallSigns } from './gatherRuns';
-import { unifyBullets } from './listMarkers';
+import { applyBars } from './bars';
+import { gatherRuns } from './gatherRuns';
+import { withoutReadings } from './japanese';
+import { addDrawnBullets, unifyBullets } from './listMarkers';
 import { mergeOverprints } from './overprint';
 import { attachMarks, RIGHT_TO_LEFT, spellBothWays } from './rightToLeft';
 import { spell } from './spell';
+import { lowerTallSigns } from './tallSigns';
 
 /** The dots that lead to a page number in a table of contents. */
 const LEADER = / ?(?:\. ?){6,}/g;
@@ -25,7 +27,7 @@ function linesOf(pageRuns: Run[], write: (runs: Run[]) => string): Line[] {
       angle: runs[0].angle,
       artifact: runs.every((run) => run.artifact),
     }))
-    .filter((line) => line.text !== '');
+    .filter((line) => line.text !== '' && line.text !== '…');
 }
 
 /** Gives a large initial, which stands beside several lines, to the first of them. */
@@ -49,21 +51,37 @@ function joinInitials(lines: Line[]): Line[] {
   });
 }
 
-export function buildLines(runs: Run[]): Line[] {
-  const merged = mergeOverprints(runs);
-  unifyBullets(merged);
-  lowerTallSigns(merged);
-  return joinInitials(linesOf(flattenFractions(merged), spell));
+/** A scan's text layer may fit each word to its box, and the sizes then mean nothing. */
+function evenOutSizes(runs: Run[]): void {
+  if (new Set(runs.map((run) => Math.round(run.size * 100))).size < 40) return;
+  const usual = usualSize(runs);
+  if (shareOf(runs, (run) => Math.abs(run.size - usual) < 0.005 * usual) > 0.2) return;
+  for (const run of runs) if (run.size < 1.5 * usual || run.text.length < 2) run.size = usual;
 }
 
+export function buildLines(drawn: Run[], { rules, dots }: Artwork): Line[] {
+  const runs = withoutReadings(mergeOverprints(drawn));
+  evenOutSizes(runs);
+  unifyBullets(runs);
+  const lines = linesOf(lowerTallSigns(applyBars(runs, rules)), spell);
+  return joinInitials(addDrawnBullets(lines, dots));
+}
+
+const mirrored = <T extends Span>(span: T): T => ({
+  ...span,
+  left: -span.right,
+  right: -span.left,
+});
+
 /** A page that is read from the right comes back mirrored, so that one layout serves both. */
-export function buildLinesBothWays(glyphs: Run[]): Line[] {
+export function buildLinesBothWays(glyphs: Run[], { dots }: Artwork): Line[] {
   const letters = glyphs.filter(({ text }) => /\p{L}/u.test(text));
   const isBackwards = ({ text }: Run) => RIGHT_TO_LEFT.test(text);
   const isRightToLeft = shareOf(letters, isBackwards) > 0.4;
   const lines = linesOf(attachMarks(glyphs), (runs) =>
     runs.some(isBackwards) ? spellBothWays(runs, isRightToLeft) : spell(mergeOverprints(runs)),
   );
-  if (!isRightToLeft) return lines;
-  return lines.map((line) => ({ ...line, left: -line.right, right: -line.left }));
+  return isRightToLeft
+    ? addDrawnBullets(lines.map(mirrored), dots.map(mirrored))
+    : addDrawnBullets(lines, dots);
 }

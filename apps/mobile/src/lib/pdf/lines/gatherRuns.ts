@@ -2,18 +2,20 @@
 import { areLevel, overlapOf, widthOf, type Box, type Run } from '../geometry';
 import { lastOf, stretchesOf, type Filled } from '../lists';
 import { IS_LIST_MARKER } from './listMarkers';
+import { isTallSign } from './tallSigns';
 
 /** Its baseline and size are those of its main text. */
 export interface Gathering extends Box {
   runs: Filled<Run>;
   /** Its place in the order of drawing. */
   turn: number;
+  /** Where the last run on its baseline ends. */
+  levelEnd: number;
 }
 
-const CELL_GAP = 0.9;
+const CELL_GAP = 0.7;
+const WIDEST_SPACE = 0.9;
 const EQUATION_NUMBER = /^\([A-Z]?\.?\d{1,3}(?:\.\d{1,3})?[a-z]?\)$/;
-/** TeX hangs its large signs from a point well above the line. */
-const TALL_SIGN = /^[()[\]{}⟨⟩|∣∥√∑∏∫∮⋃⋂⨁⨂\ufffd ]+$/;
 
 function continuesLine(run: Run, line: Gathering): boolean {
   const last = lastOf(line.runs);
@@ -22,18 +24,26 @@ function continuesLine(run: Run, line: Gathering): boolean {
   const gap = (run.left - line.right) / size;
   const shift = Math.abs(run.baseline - line.baseline) / size;
 
-  if (gap > CELL_GAP) {
+  if (gap > (run.spaced ? WIDEST_SPACE : CELL_GAP)) {
     if (shift > 0.3) return false;
     if (EQUATION_NUMBER.test(run.text)) return true;
     if (gap > 4 || line.runs.length > 4) return false;
     return IS_LIST_MARKER.test(line.runs.map(({ text }) => text).join(''));
   }
-  if (shift < 0.2) return run.left > last.left - 0.3 * size && (gap > -1 || !areLevel(last, run));
+  if (shift < 0.2) return run.left > line.levelEnd - size;
   if (size > 2.2 * Math.min(line.size, run.size)) return false;
-  if (gap > -0.3) return shift < 0.6 || (gap < 0.6 && shift < 1.8);
-  // Going back is for a script under a script, or a limit under a large sign.
-  const isStacked = run.size < 0.9 * size && (last.size < 0.9 * size || TALL_SIGN.test(last.text));
-  return isStacked && shift < 1.6 && run.left > last.left - 2.5 * size;
+  // Whatever a formula stacks up beyond the text so far stays with it, in the order of drawing.
+  if (run.left > line.levelEnd - 0.3 * size) {
+    // A stack is drawn from the top, so full-sized text that starts lower down is another line.
+    const isStacked =
+      run.baseline < line.baseline ||
+      run.size < 0.8 * size ||
+      Math.abs(last.baseline - line.baseline) > 0.5 * size;
+    return shift < 0.6 || (isStacked && gap < 0.6 && shift < 3);
+  }
+  // A limit or a label may stick out to the left of its sign.
+  const isLabel = run.size < 0.8 * size && (last.size < 0.8 * size || isTallSign(last));
+  return isLabel && shift < 2.2 && run.left > line.levelEnd - 3.5 * size;
 }
 
 function gatherAsDrawn(runs: Run[]): Gathering[] {
@@ -42,38 +52,25 @@ function gatherAsDrawn(runs: Run[]): Gathering[] {
   for (const run of runs) {
     const { left, right, baseline, size } = run;
     if (!line || !continuesLine(run, line)) {
-      lines.push((line = { runs: [run], turn: lines.length, left, right, baseline, size }));
+      lines.push(
+        (line = { runs: [run], turn: lines.length, levelEnd: right, left, right, baseline, size }),
+      );
       continue;
     }
     // Following the text keeps a leaning line of a scan together.
-    if (size > 1.1 * line.size || (size > 0.9 * line.size && areLevel(run, line))) {
+    if (
+      size > 1.1 * line.size ||
+      (size > 0.9 * line.size && areLevel(run, line) && run.left > line.right - 0.3 * size)
+    ) {
       line.baseline = baseline;
       line.size = size;
+      line.levelEnd = right;
     }
     line.runs.push(run);
     line.left = Math.min(line.left, left);
     line.right = Math.max(line.right, right);
   }
   return lines;
-}
-
-/** Sets each large sign on the baseline of the text that it stands beside. */
-export function lowerTallSigns(runs: Run[]): void {
-  runs.forEach((sign, index) => {
-    if (sign.text.length > 4 || !TALL_SIGN.test(sign.text)) return;
-    const isBeside = (run: Run) =>
-      run.size > 0.9 * sign.size &&
-      !TALL_SIGN.test(run.text) &&
-      overlapOf(run, sign) < 0.2 * sign.size &&
-      overlapOf(run, sign) > -4 * sign.size &&
-      run.baseline > sign.baseline - 0.1 * sign.size &&
-      run.baseline < sign.baseline + 1.9 * sign.size;
-    const before = runs[index - 1];
-    const text =
-      before && isBeside(before) ? before : runs.slice(index + 1, index + 12).find(isBeside);
-    if (text && text.baseline > sign.baseline + 0.6 * sign.size && sign.size > 0.9 * text.size)
-      sign.baseline = text.baseline;
-  });
 }
 
 /** Whether `piece` follows `line` closely, or fills a hole in it. */

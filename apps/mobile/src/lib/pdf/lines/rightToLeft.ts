@@ -62,7 +62,8 @@ export function spellBothWays(glyphs: Run[], isRightToLeftPage: boolean): string
     const texts = [...pieces].map(({ 0: piece, index }) =>
       piece === ' ' ? ' ' : forwards(from + index, from + index + piece.length),
     );
-    return turnBrackets(texts.reverse().join(''));
+    // Word often leaves the space after a Latin word on the wrong side of it.
+    return turnBrackets(texts.reverse().join('')).replace(/[a-z](?=[\u0621-\u064a])/gi, '$& ');
   }
 
   if (isRightToLeftPage || !kinds.includes('L')) return backwards(0, slots.length);

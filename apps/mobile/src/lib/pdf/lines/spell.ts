@@ -11,6 +11,8 @@ const LETTER_SPACING =
 /** Whether a space belongs before `run`, when the line so far reaches to `edge`. */
 export function isSpaced(run: Run, edge: number, size: number): boolean {
   const gap = (run.left - edge) / size;
+  // An italic letter leans into a little room of its own before a bracket or a comma.
+  if (gap < 0.19 && '(),.;]'.includes(run.text.charAt(0))) return false;
   return gap > 0.15 || (run.spaced && gap > 0.03);
 }
 
@@ -33,6 +35,9 @@ export function spell(runs: Run[]): string {
     let script = scriptOf(run, base);
     // The words of a scan's text layer differ in size and height without being scripts.
     if (script && gap > 0.2 && /^\p{L}{2}/u.test(run.text)) script = null;
+
+    // The numerator of a slanted fraction is raised, but no exponent.
+    if (script && gap > 0.2 && /^[/⁄]$/.test(runs[index + 1]?.text ?? '')) script = null;
 
     let end = index + 1;
     let right = run.right;

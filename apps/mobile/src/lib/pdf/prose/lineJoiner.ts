@@ -6,7 +6,7 @@ import { koreanSpacing } from './koreanSpacing';
 export type LineJoiner = (lines: { text: string }[]) => string;
 
 const LONGEST_WORD = 40;
-const HYPHEN_AT_END = /\S[-‐¬]$/;
+const HYPHEN_AT_END = /\S[-¬]$/;
 const SEPARATORS = /[\s.,;:!?()[\]"“”„«»‘’'/–—*]+/;
 const CONJUNCTION = /^(?:und|oder|bzw|sowie|bis|and|or|och|og|eller)$/;
 // English keeps the hyphen after and before these.
@@ -27,11 +27,11 @@ function vocabularyOf(text: string): Set<string> {
   const words = new Set(
     text
       .toLowerCase()
-      .replace(/[-‐¬]\n/g, '\0')
+      .replace(/[-¬]\n/g, '\0')
       .split(SEPARATORS),
   );
-  for (const word of [...words].filter((each) => /[-‐]/.test(each))) {
-    word.split(/[-‐]/).forEach((part, index, parts) => {
+  for (const word of [...words].filter((each) => each.includes('-'))) {
+    word.split('-').forEach((part, index, parts) => {
       words.add(part).add(`${part}-${parts[index + 1] ?? ''}`);
     });
   }
@@ -58,10 +58,11 @@ export function createLineJoiner(documentLines: string[]): LineJoiner {
     const head = lastWord(before);
     const tail = firstWord(after);
     const [start, end] = [head.toLowerCase(), tail.toLowerCase()];
-    if (head === '' || tail === '' || words.has(`${start}-${end}`))
-      return CONJUNCTION.test(tail) && head === '' ? '- ' : '-';
+    const isSuspended = CONJUNCTION.test(tail) && after.charAt(tail.length) !== '-';
+    if (head === '' || tail === '') return isSuspended ? '- ' : '-';
+    if (words.has(`${start}-${end}`)) return '-';
     if (words.has(start + end)) return '';
-    if (CONJUNCTION.test(tail) && after.charAt(tail.length) !== '-') return '- ';
+    if (isSuspended) return '- ';
     const isCapitals = (word: string) => word.length > 1 && word === word.toUpperCase();
     if (isCapitals(head) && isCapitals(tail)) return words.has(start) && words.has(end) ? '-' : '';
     if (head.length === 1 || /\p{Lu}$/u.test(head) || tail !== end || breaksNoWords) return '-';

@@ -20,7 +20,10 @@ const WIDEST_PITCH = 2.9;
 const NEARBY_LINES = 5;
 
 const endsSentence = ({ text }: Line) => /[.!?:。！？：؟][)"”’»」\]⁰¹²³⁴-⁹]*$/.test(text.slice(-6));
-export const startsInLowerCase = ({ text }: Line): boolean => /^\p{Ll}/u.test(text);
+
+/** Addresses and code are in lower case wherever they stand, so they do not count. */
+export const startsInLowerCase = ({ text }: Line): boolean =>
+  /^\p{Ll}(?![^ ]{0,30}(?:[.@_]\p{Ll}{2}|:\/|\p{Ll}{3}\())/u.test(text);
 
 /** `lines` are all the document's, in reading order. */
 export function measureLinePitch(lines: Line[]): LinePitch {
@@ -51,7 +54,14 @@ function endsEarly(line: Line, next: Line, column: Span): boolean {
 function continuesParagraph(line: Line, paragraph: Filled<Line>, column: Span, pitch: number) {
   const above = lastOf(paragraph);
   const isInList = STARTS_LIST_ITEM.test(paragraph[0].text);
-  const isShort = endsEarly(above, line, column);
+  // Justified lines end together, also beside a picture or under a wider paragraph.
+  const isFlush = [line, paragraph[paragraph.length - 2]].some(
+    (other) =>
+      other &&
+      Math.abs(other.right - above.right) < 0.03 * line.size &&
+      widthOf(above) > 15 * line.size,
+  );
+  const isShort = !isFlush && endsEarly(above, line, column);
   const isClosed = endsSentence(above);
   const indent = (line.left - above.left) / line.size;
   const spacing = (line.baseline - above.baseline) / pitch;
@@ -70,7 +80,10 @@ function continuesParagraph(line: Line, paragraph: Filled<Line>, column: Span, p
 
   const isCentred =
     Math.abs(indent) > 0.5 && Math.abs(centreOf(line) - centreOf(above)) < 0.1 * line.size;
+  const hangsUnderItem =
+    isInList && line.left - paragraph[0].left > 0.4 * line.size && indent < 2.5;
   if (isCentred) return !isClosed;
+  if (hangsUnderItem && paragraph.length === 1) return true;
   if (isShort || widthOf(column) < 8 * line.size) return false;
   if (indent > 0.6) return !isClosed || paragraph.length === 1;
   return indent > -0.6 || paragraph.length === 1 || (!isClosed && !/\d$/.test(above.text));

@@ -13,13 +13,35 @@ const MADE_UP =
 const lettersOf = (text: string) => text.toLowerCase().replace(/[\s\-–—:.,'’]+/g, '');
 
 function isSensible(text: string): boolean {
-  return text.length <= LONGEST_CHARS && /\p{L}{2}/u.test(text) && !PAGE_NUMBER.test(text);
+  return (
+    text.length <= LONGEST_CHARS &&
+    !text.includes('。') &&
+    /\p{L}{2}/u.test(text) &&
+    !PAGE_NUMBER.test(text)
+  );
 }
 
-/** `lines` are those of the first page, in reading order; `stated` is the file's own title. */
+/** A title may be no larger than the text: then it is a short first paragraph that is no sentence. */
+function openingHeading(text: string): string | null {
+  const [heading = ''] = text.slice(0, LONGEST_CHARS + 1).split('\n');
+  return isSensible(heading) &&
+    countWords(heading) <= 16 &&
+    !/^[\p{Ll}•]|[.,;:]$| \| /u.test(heading)
+    ? heading
+    : null;
+}
+
+interface Opening {
+  /** The first page's, in reading order. */
+  lines: Line[];
+  /** The document's text, if it starts on the first page. */
+  text: string;
+  bodySize: number;
+}
+
+/** `stated` is the title in the file's metadata. */
 export function chooseTitle(
-  lines: Line[],
-  bodySize: number,
+  { lines, text, bodySize }: Opening,
   stated: unknown,
   join: LineJoiner,
 ): string | null {
@@ -34,7 +56,7 @@ export function chooseTitle(
     .filter(isSensible);
 
   const title = typeof stated === 'string' ? stated.trim().replace(/\s+/g, ' ') : '';
-  if (!isSensible(title) || MADE_UP.test(title)) return largest ?? null;
+  if (!isSensible(title) || MADE_UP.test(title)) return largest ?? openingHeading(text);
   // A stated title is often left over from a template, but one that is on the page beats a masthead.
   const isOnPage =
     countWords(title) > 1 && lettersOf(join(lines.slice(0, 40))).includes(lettersOf(title));
