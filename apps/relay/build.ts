@@ -37,6 +37,10 @@ await build({
     js: `import { createRequire as createBundleRequire } from 'node:module';
 const require = createBundleRequire(import.meta.url);`,
   },
+  // The source stays in memory. Names are kept for the stack frames in the log.
+  minifyWhitespace: true,
+  lineLimit: 200,
+  legalComments: 'external',
   sourcemap: true,
   sourcesContent: false,
   logLevel: 'warning',

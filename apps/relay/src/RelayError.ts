@@ -15,3 +15,8 @@ export class RelayError extends Error {
     super(message);
   }
 }
+
+export function overloaded(): RelayError {
+  const message = 'Gistling is very busy right now. Please try again in a moment.';
+  return new RelayError(503, 'overloaded', message, { retryAfterSeconds: 5 });
+}

@@ -19,6 +19,7 @@ import { quizRoutes } from './modules/quiz/quiz.routes';
 import { summaryRoutes } from './modules/summary/summary.routes';
 import { RelayError } from './RelayError';
 import { createCounters } from './services/counters/createCounters';
+import { createTurns } from './services/createTurns';
 import { createLogger } from './services/logger';
 import { meterModel } from './services/meterModel';
 import type { Model } from './services/model';
@@ -55,6 +56,7 @@ export function createRelay({
   const counters = createCounters({ redis, secret: config.MISTRAL_API_KEY });
   const context: RouteContext = {
     modelFor: (address) => meterModel(model, address, counters, config),
+    takeTurn: createTurns(config.ACTIONS_AT_ONCE),
     timeoutMs,
   };
 

@@ -1,32 +1,12 @@
-// The production entry: the relay on Mistral, set up from the environment.
-import { ConfigError, readConfig } from './config/readConfig';
-import { createRelay } from './createRelay';
-import { serve } from './serve';
-import { connectRedis } from './services/counters/connectRedis';
-import { createLogger } from './services/logger';
-import { createMistralModel } from './services/mistral/createMistralModel';
+// The production entry. It runs the relay on a thread, because a thread's heap can be sized here:
+// given a large machine's heap, V8 lets garbage grow to three times the live data.
+import { Worker } from 'node:worker_threads';
 
-try {
-  const config = readConfig(process.env);
-  const model = createMistralModel(config);
-  const logger = createLogger(config.LOG_LEVEL);
-  const redis = config.REDIS_URL ? await connectRedis(config.REDIS_URL, logger) : undefined;
-  const { port, drain } = await serve(createRelay({ model, config, logger, redis }), config);
+const relay = new Worker(new URL('./relay.worker.mjs', import.meta.url), {
+  resourceLimits: { maxOldGenerationSizeMb: 1_024, maxYoungGenerationSizeMb: 24 },
+});
 
-  // Node's own crash report would print the error whole, with any text that it holds.
-  process.on('uncaughtException', (fault) => {
-    logger.fatal({ fault }, 'crashed');
-    process.exit(1);
-  });
-  for (const signal of ['SIGTERM', 'SIGINT']) {
-    process.once(signal, () => {
-      logger.info('finishing the requests in hand');
-      void drain().then(() => process.exit(0));
-    });
-  }
-  logger.info({ host: config.HOST, port }, 'listening');
-} catch (error) {
-  if (!(error instanceof ConfigError)) throw error;
-  console.error(`The relay cannot start.\n${error.message}`);
-  process.exit(1);
-}
+relay.on('exit', (code) => {
+  process.exitCode = code;
+});
+for (const signal of ['SIGTERM', 'SIGINT']) process.once(signal, () => relay.postMessage('drain'));

@@ -29,6 +29,7 @@ const environmentSchema = z.object({
 
   MAX_MODEL_CALLS: limit.default(1_000),
   MAX_ACTIONS: limit.default(1_000),
+  ACTIONS_AT_ONCE: limit.default(64),
   MAX_BODY_MEGABYTES: limit.default(128),
   INSTALL_REQUESTS_PER_HOUR: limit.default(600),
   ADDRESS_REQUESTS_PER_HOUR: limit.default(6_000),

@@ -2,7 +2,7 @@
 import type { RouteName } from '@gistling/shared';
 import type { RequestHandler } from 'express';
 import { addressShare, type RelayConfig } from '../config/readConfig';
-import { RelayError } from '../RelayError';
+import { overloaded } from '../RelayError';
 import { addressOf } from './addressOf';
 import { onceOver } from './onceOver';
 import { expectedBytes } from './readBody';
@@ -33,10 +33,7 @@ export function boundWork(config: RelayConfig): (route: RouteName) => RequestHan
     // A first request always fits, so that no setting can shut a large page out for good.
     const hasRoom = (load: Load, limit: Load): boolean =>
       load.actions === 0 || (load.actions < limit.actions && load.bytes + bytes <= limit.bytes);
-    if (!hasRoom(total, totalLimit) || !hasRoom(own, addressLimit)) {
-      const message = 'Gistling is very busy right now. Please try again in a moment.';
-      throw new RelayError(503, 'overloaded', message, { retryAfterSeconds: 5 });
-    }
+    if (!hasRoom(total, totalLimit) || !hasRoom(own, addressLimit)) throw overloaded();
 
     const book = (actions: 1 | -1): void => {
       for (const load of [total, own]) {

@@ -2,18 +2,23 @@
 import { NDJSON, ROUTES, type RouteName, type StreamLine } from '@gistling/shared';
 import { Router } from 'express';
 import { RelayError } from '../RelayError';
+import type { TakeTurn } from '../services/createTurns';
 import type { Job, Service } from '../services/job';
 import type { Model } from '../services/model';
 import { addressOf } from './addressOf';
 import { onceOver } from './onceOver';
-import { bodyReader } from './readBody';
+import { bodyReader, expectedBytes } from './readBody';
 
 /** What every route shares. */
 export interface RouteContext {
   /** The model, metered for the caller at that address. */
   modelFor: (address: string) => Model;
+  takeTurn: TakeTurn;
   timeoutMs: number;
 }
+
+/** Made once, since a new error's stack would hold the request in memory as long as the signal. */
+const OVER = new DOMException('The request is over.', 'AbortError');
 
 /** Rejects as soon as the signal aborts, even if the work is slow to notice. */
 function untilAborted<Result>(signal: AbortSignal, work: () => Promise<Result>): Promise<Result> {
@@ -27,7 +32,7 @@ function untilAborted<Result>(signal: AbortSignal, work: () => Promise<Result>):
 export function contractRoute<Name extends RouteName>(
   name: Name,
   service: Service<Name>,
-  { modelFor, timeoutMs }: RouteContext,
+  { modelFor, takeTurn, timeoutMs }: RouteContext,
 ): Router {
   const readBody = bodyReader(name);
   return Router().post(ROUTES[name].path, async (request, response) => {
@@ -38,7 +43,7 @@ export function contractRoute<Name extends RouteName>(
     // Also after a failure, which leaves the action's other parts running.
     onceOver(request, response, () => {
       clearTimeout(deadline);
-      abort.abort();
+      abort.abort(OVER);
     });
 
     const streams = request.accepts(['json', NDJSON]) === NDJSON;
@@ -50,15 +55,20 @@ export function contractRoute<Name extends RouteName>(
       }
       response.write(`${JSON.stringify(line)}\n`);
     };
+    const address = addressOf(request);
     const job: Job = {
-      model: modelFor(addressOf(request)),
+      model: modelFor(address),
       signal: abort.signal,
       onProgress: (progress) => write({ type: 'progress', ...progress }),
       onDelta: (text) => write({ type: 'delta', text }),
     };
 
     const body = await untilAborted(job.signal, () => readBody(request, response));
-    const result = await untilAborted(job.signal, () => service(body, job));
+    const turn = { address, bytes: expectedBytes(name, request), signal: job.signal };
+    const result = await untilAborted(job.signal, () =>
+      // Web pages wait in a line of their own, so that slow sites cannot use up the turns.
+      name === 'fetchUrl' ? service(body, job) : takeTurn(turn, () => service(body, job)),
+    );
     write({ type: 'result', result });
     if (streams) response.end();
     else response.json(result);

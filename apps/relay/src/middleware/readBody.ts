@@ -97,6 +97,8 @@ export function bodyReader<Name extends RouteName>(
     const body = ROUTES[route].request.safeParse(request.body, {
       error: ({ code }) => (code === 'too_big' ? TOO_LARGE : NOT_UNDERSTOOD),
     });
+    // An open connection may outlive the answer, and must not keep the text alive.
+    request.body = undefined;
     if (!body.success) throw badRequest(body.error.issues[0]?.message);
     return body.data as RequestOf<Name>;
   };

@@ -1,11 +1,13 @@
 // Connects to the Redis that relays share. It must answer at start; later outages are ridden out.
 import type { Logger } from 'pino';
-import { createClient, type RedisClientType } from 'redis';
+import type { RedisClientType } from 'redis';
 import { ConfigError } from '../../config/readConfig';
 
 const RECONNECT_MS = 1_000;
 
 export async function connectRedis(url: string, logger: Logger): Promise<RedisClientType> {
+  // A large library, which a single relay never needs. It is CommonJS, hence the default export.
+  const { createClient } = (await import('redis')).default;
   let state: 'starting' | 'up' | 'down' = 'starting';
   const redis: RedisClientType = createClient({
     url,

@@ -56,7 +56,10 @@ describe.each([
     );
     await vi.waitUntil(() => (listener?.mock.calls ?? mock.requests).length, { timeout: 10_000 });
     setFlagsFromString('--expose-gc');
-    runInNewContext('gc')();
+    for (let round = 0; round < 3; round += 1) {
+      runInNewContext('gc')();
+      await new Promise((resolve) => setTimeout(resolve, 20));
+    }
     abort.abort(new Error('Hung up'));
     await expect(reply).rejects.toThrow('Hung up');
     await expect.poll(() => mock.requests[0].state, { timeout: 10_000 }).toBe('aborted');

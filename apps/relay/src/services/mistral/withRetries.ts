@@ -1,14 +1,12 @@
 // What happens when a call to Mistral fails. The SDK's errors hold the learner's text, so none of
 // them gets past this file; its own retries are not used because their wait ignores an abort.
-import { REQUEST_TIMEOUT_MS } from '@gistling/shared';
 import { ConnectionError, MistralError } from '@mistralai/mistralai/models/errors';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { RelayError } from '../../RelayError';
+import { LATEST_START_MS } from '../job';
 
 const FIRST_WAIT_MS = 400;
 const LONGEST_WAIT_MS = 8_000;
-/** A call that started any later would not be answered before the deadline. */
-const PATIENCE_MS = REQUEST_TIMEOUT_MS - 15_000;
 
 /** Random within its upper half, so that the parts of an action do not return in step. */
 function backOffMs(failures: number): number {
@@ -26,7 +24,7 @@ export async function withRetries<Reply>(
   attempt: () => Promise<Reply>,
   signal: AbortSignal,
 ): Promise<Reply> {
-  const lastStart = Date.now() + PATIENCE_MS;
+  const latestStart = Date.now() + LATEST_START_MS;
   let outages = 0;
   for (let failures = 0; ; failures += 1) {
     try {
@@ -38,7 +36,7 @@ export async function withRetries<Reply>(
       let waitMs = backOffMs(failures);
       if (answer?.statusCode === 429) {
         waitMs += retryAfterMs(answer.headers);
-        if (Date.now() + waitMs > lastStart) {
+        if (Date.now() + waitMs > latestStart) {
           const message = 'The AI is very busy right now. Please try again in a minute.';
           throw new RelayError(503, 'model-busy', message, { modelStatus });
         }
