@@ -18,7 +18,6 @@ function lanAddress(): string {
 }
 
 function startApp(settings: Record<string, string>): void {
-  const { MISTRAL_API_KEY, ...environment } = process.env;
   const cli = createRequire(import.meta.url).resolve('expo/bin/cli');
   const expo = spawn(
     process.execPath,
@@ -27,7 +26,8 @@ function startApp(settings: Record<string, string>): void {
       cwd: import.meta.dirname,
       stdio: ['ignore', 'inherit', 'inherit'],
       env: {
-        ...environment,
+        ...process.env,
+        MISTRAL_API_KEY: undefined,
         ...settings,
         EXPO_OFFLINE: '1',
         EXPO_NO_TELEMETRY: '1',

@@ -1,8 +1,8 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useReducedMotion } from 'react-native-reanimated';
+import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '../theme/palette';
 import { corner, readable, space } from '../theme/tokens';
@@ -17,6 +17,9 @@ interface SheetProps {
   children: ReactNode;
 }
 
+// The modal itself does not animate: iOS cannot present one while another is still fading out.
+const RISING = FadeInDown.duration(180);
+
 /** A dialog at the foot of the screen, open for as long as it is rendered. */
 export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   const styles = useStyles();
@@ -27,7 +30,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      animationType={useReducedMotion() ? 'none' : 'fade'}
+
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView
@@ -36,7 +39,10 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
         style={styles.scrim}
       >
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <View style={[styles.sheet, { marginTop: top + space.xl, paddingBottom: bottom }]}>
+        <Animated.View
+          entering={RISING}
+          style={[styles.sheet, { marginTop: top + space.xl, paddingBottom: bottom }]}
+        >
           <Row style={styles.header}>
             <Typography role="heading" variant="heading" numberOfLines={3} style={layout.fill}>
               {title}
@@ -46,7 +52,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
-        </View>
+        </Animated.View>
       </KeyboardAvoidingView>
       {/* A modal lies over the app's own toasts, and a failed save must still be seen. */}
       <ToastHost only="problem" />

@@ -10,9 +10,7 @@ interface StackProps extends ViewProps {
 }
 
 export function Column({ gap = 'md', fill, style, ...rest }: StackProps): ReactElement {
-  return (
-    <View style={[gap !== 'none' && { gap: space[gap] }, fill && layout.fill, style]} {...rest} />
-  );
+  return <View style={[gaps[gap], fill && layout.fill, style]} {...rest} />;
 }
 
 interface RowProps extends StackProps {
@@ -37,6 +35,10 @@ export function Row({ gap = 'sm', wrap, justify, top, style, ...rest }: RowProps
     />
   );
 }
+
+const gaps = StyleSheet.create(
+  Object.fromEntries(Object.entries(space).map(([step, gap]) => [step, { gap }])),
+);
 
 export const layout = StyleSheet.create({
   fill: { flex: 1 },

@@ -26,7 +26,7 @@ export function StatTiles({ stats }: { stats: readonly Stat[] }): ReactElement {
           <Typography variant="title" tone={hue}>
             {value}
           </Typography>
-          <Typography variant="caption" tone="secondary">
+          <Typography variant="caption" tone="secondary" centred maxFontSizeMultiplier={1.5}>
             {label}
           </Typography>
         </View>
@@ -38,10 +38,10 @@ export function StatTiles({ stats }: { stats: readonly Stat[] }): ReactElement {
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    minWidth: 60,
+    flexBasis: 64,
     alignItems: 'center',
     paddingVertical: space.md,
-    paddingHorizontal: space.xs,
+
     borderRadius: corner.medium,
   },
 });

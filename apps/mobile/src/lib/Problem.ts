@@ -14,6 +14,7 @@ const DISK_FULL = /disk is full|SQLITE_FULL|ENOSPC|no space left|enough space|Qu
 /** Puts anything that was thrown into words for the learner. */
 export function asProblem(thrown: unknown): Problem {
   if (thrown instanceof Problem) return thrown;
+  if (thrown instanceof Error && thrown.cause) return asProblem(thrown.cause);
   const message = DISK_FULL.test(String(thrown))
     ? 'Your phone’s storage is full, so this was not saved. Free some space and try again.'
     : 'Something went wrong. Your saved work is safe.';

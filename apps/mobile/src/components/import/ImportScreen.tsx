@@ -4,9 +4,10 @@ import { useDraft } from '../../features/import/draft';
 import { useLocalImport } from '../../features/import/useLocalImport';
 import { useOnline } from '../../features/runtime/hooks';
 import type { SourceType } from '../../lib/db/schema';
-import { ConfirmSheet } from '../ConfirmSheet';
+import { Banner } from '../Banner';
 import { Dock, Page, PageBody } from '../Page';
 import { PageHeader } from '../PageHeader';
+import { Pill } from '../Pill';
 import { Row } from '../Stacks';
 import { Typography } from '../Typography';
 import { DraftBanner } from './DraftBanner';
@@ -29,6 +30,7 @@ export function ImportScreen(): ReactElement {
   const [replacingWith, setReplacingWith] = useState<Choice>();
 
   async function begin({ source, next }: Choice): Promise<void> {
+    setReplacingWith(undefined);
     if (source === 'url' || (await local.start(source))) router.navigate(next);
   }
 
@@ -53,16 +55,18 @@ export function ImportScreen(): ReactElement {
       </PageBody>
       <Dock>
         <LocalImportStatus {...local} />
+        {/* Not a sheet: iOS would close a picker together with the sheet that opened it. */}
+        {replacingWith && (
+          <Banner
+            kind="warning"
+            message="Replace your draft?"
+            detail="There is one draft at a time. The unsaved one is deleted once the new import has worked."
+          >
+            <Pill label="Replace" hue="rose" onPress={() => begin(replacingWith)} />
+            <Pill label="Keep draft" onPress={() => setReplacingWith(undefined)} />
+          </Banner>
+        )}
       </Dock>
-      {replacingWith && (
-        <ConfirmSheet
-          title="Replace your draft?"
-          message="There is one draft at a time. The unsaved one is deleted once the new import has worked."
-          confirmLabel="Replace"
-          onConfirm={() => begin(replacingWith)}
-          onClose={() => setReplacingWith(undefined)}
-        />
-      )}
     </Page>
   );
 }

@@ -37,6 +37,7 @@ function Tray({ tray }: { tray: Draft }): ReactElement {
       </PageHeader>
       <FlashList
         data={pages}
+        keyExtractor={(path) => path}
         maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item, index }) => (
           <TrayPage

@@ -39,6 +39,7 @@ export const LibraryRow = memo(function LibraryRow({
         ref={swipeable}
         rightThreshold={64}
         onSwipeableOpenStartDrag={() => (swiped.current = true)}
+        onSwipeableClose={() => (swiped.current = false)}
         onSwipeableWillOpen={() => {
           swipeable.current?.close();
           onErrand({ kind: 'delete', entry });
@@ -54,7 +55,7 @@ export const LibraryRow = memo(function LibraryRow({
             .filter(Boolean)
             .join(', ')}
           testID="library-row"
-          onPressIn={() => (swiped.current = false)}
+
           onPress={() => swiped.current || openDocument(entry.id)}
           onLongPress={() => swiped.current || onErrand({ kind: 'rename', entry })}
         >

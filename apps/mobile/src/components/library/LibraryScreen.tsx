@@ -45,6 +45,7 @@ const Shelf = memo(function Shelf({ total, shown, onErrand }: ShelfProps): React
     return (
       <FlashList
         data={shown}
+        keyExtractor={({ id }) => id}
         renderItem={({ item }) => <LibraryRow entry={item} onErrand={onErrand} />}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"

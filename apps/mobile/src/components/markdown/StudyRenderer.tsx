@@ -4,6 +4,7 @@ import { openURL } from 'expo-linking';
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, type TextStyle } from 'react-native';
 import { Renderer } from 'react-native-marked';
+import { holdsAddress } from '../../lib/holdsAddress';
 import { decodeEntities } from '../../lib/markdown';
 import { directionStyle } from '../../theme/direction';
 import { typeface } from '../../theme/tokens';
@@ -74,6 +75,10 @@ export class StudyRenderer extends Renderer {
     return this.line(content);
   }
 
+  override paragraph(children: ReactNode[]): ReactNode {
+    return super.paragraph(children);
+  }
+
   override heading(content: Inline, _style?: TextStyle, depth = 1): ReactNode {
     return this.line(this.inline(content), {
       role: 'heading',
@@ -106,8 +111,7 @@ export class StudyRenderer extends Renderer {
   }
 
   override link(content: Inline, address: string): ReactNode {
-    const vetted = /^https?:\/\//i.test(address) && this.drawing.linksFrom.includes(address);
-    if (!vetted) return this.span(content, {});
+    if (!holdsAddress(this.drawing.linksFrom, address)) return this.span(content, {});
     return (
       <Text
         key={this.getKey()}

@@ -85,7 +85,7 @@ export function createGate(parts: GateParts): Gate {
     const { signal } = run.abort;
     try {
       const result = await action.work({
-        send: loggedSend(parts, settings.installId, signal),
+        send: loggedSend(parts, settings.installId, run),
         wordLimit: planWordLimit(settings),
         onProgress: (progress) => signal.aborted || dispatch(progressed({ slot, progress })),
         onDelta: (text) => signal.aborted || dispatch(streamed({ slot, text })),

@@ -15,8 +15,9 @@ function amountIn(body: RequestOf<RouteName>): number {
 export function loggedSend(
   { database, relay }: { database: Database; relay: RelayClient },
   installId: string,
-  signal: AbortSignal,
+  run: { abort: AbortController; cancelled: boolean },
 ): Send {
+  const { signal } = run.abort;
   return async (route, body, listeners) => {
     if (signal.aborted) throw new Error('The action was stopped.');
     const id = await database.write((sql) => logSending(sql, { route, amount: amountIn(body) }));
@@ -24,7 +25,7 @@ export function loggedSend(
     try {
       return await relay.send(route, body, { ...listeners, installId, signal });
     } catch (error) {
-      outcome = signal.aborted ? 'cancelled' : 'failed';
+      outcome = run.cancelled ? 'cancelled' : 'failed';
       throw error;
     } finally {
       await database.write((sql) => logOutcome(sql, id, outcome));

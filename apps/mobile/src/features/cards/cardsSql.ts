@@ -1,4 +1,4 @@
-import { isNearDuplicate } from '@gistling/shared';
+import { isSameWording, wordingOf } from '@gistling/shared';
 import { eq } from 'drizzle-orm';
 import { randomUUID } from 'expo-crypto';
 import type { Sql } from '../../lib/db/database';
@@ -29,17 +29,15 @@ export async function readDeck(sql: Sql, documentId: string): Promise<Deck> {
 export async function insertCards(sql: Sql, documentId: string, cards: NewCard[]): Promise<void> {
   if (cards.length === 0) return;
   const first = await nextPosition(sql, flashcards, documentId);
-  await sql
-    .insert(flashcards)
-    .values(
-      cards.map((card, index) => ({
-        ...card,
-        ...UNSEEN,
-        id: randomUUID(),
-        documentId,
-        position: first + index,
-      })),
-    );
+  await sql.insert(flashcards).values(
+    cards.map((card, index) => ({
+      ...card,
+      ...UNSEEN,
+      id: randomUUID(),
+      documentId,
+      position: first + index,
+    })),
+  );
 }
 
 /** Adds the cards that the deck does not have yet, and says how many those were. */
@@ -49,10 +47,13 @@ export async function insertFreshCards(
   offered: NewCard[],
 ): Promise<number> {
   const { cards } = await readDeck(sql, documentId);
+  const fronts = cards.map(({ front }) => wordingOf(front));
   const fresh: NewCard[] = [];
   for (const card of offered) {
-    if (![...cards, ...fresh].some(({ front }) => isNearDuplicate(front, card.front)))
-      fresh.push(card);
+    const wording = wordingOf(card.front);
+    if (fronts.some((front) => isSameWording(front, wording))) continue;
+    fronts.push(wording);
+    fresh.push(card);
   }
   await insertCards(sql, documentId, fresh);
   return fresh.length;

@@ -42,6 +42,8 @@ export async function openDatabase(
       if (table) changed.add(table);
       return { rows: await connection.rows(statement, params.map(withoutNul)) };
     },
+    // Drizzle reads `casing` only from the third argument.
+    undefined,
     { casing: 'snake_case' },
   );
 

@@ -1,11 +1,11 @@
 // The app's own configuration, for a dev build that installs beside a release, and for the browser.
-import release from '@gistling/mobile/app.json' with { type: 'json' };
+const release = require('@gistling/mobile/app.json');
 
 const expo = JSON.parse(
   JSON.stringify(release.expo).replaceAll('./assets/', '../apps/mobile/assets/'),
 );
 
-export default {
+module.exports = {
   ...expo,
   name: 'Gistling Dev',
   scheme: 'gistling-dev',
