@@ -1,3 +1,4 @@
+import { messyText } from '@gistling/test/support/messyText';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { ROUTES } from '../contract/routes';
@@ -6,29 +7,6 @@ import { sentencesOf } from './sentences';
 import { countWords } from './words';
 
 const sentences = (text) => [...sentencesOf(text)].map(({ start, end }) => text.slice(start, end));
-const messyText = fc
-  .array(
-    fc.oneof(
-      fc.constantFrom(
-        '. ',
-        '\n',
-        '\n\n',
-        ' ',
-        '。',
-        '? ',
-        '# ',
-        '- ',
-        '光合',
-        'ภาษาไทย',
-        'Dr. ',
-        '😀',
-      ),
-      fc.string({ unit: 'grapheme' }),
-      fc.lorem({ maxCount: 200 }),
-    ),
-    { maxLength: 60 },
-  )
-  .map((parts) => parts.join(''));
 
 describe('countWords', () => {
   it.each([
