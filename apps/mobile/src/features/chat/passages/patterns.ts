@@ -1,5 +1,5 @@
 // What a question's term is looked up as: itself, its stem, and its parts.
-import { isIdeographic, isUnspaced } from './terms';
+import { gramsOf, isIdeographic, isUnspaced } from './terms';
 
 /** In a pattern, the beginning or end of a term. */
 export const EDGE = '\n';
@@ -47,6 +47,11 @@ export function stemPattern(term: string): string {
 /** Overlapping pieces, which still match after a typo, a derivation or another compound. */
 export function partPatterns(term: string): string[] {
   if (isUnspaced(term)) return isIdeographic(term) ? [...term] : [];
-  const [whole, size] = HANGUL.test(term) ? [term, 2] : [exactPattern(term), PART_CHARS];
-  return Array.from({ length: whole.length - size + 1 }, (_, at) => whole.slice(at, at + size));
+  return HANGUL.test(term) ? gramsOf(term, 2) : gramsOf(exactPattern(term), PART_CHARS);
+}
+
+/** A pattern for two neighbouring terms, and what the token before it must match, if anything. */
+export function pairPatterns(first: string, second: string): [pattern: string, after?: string] {
+  const inOneRun = isIdeographic(first) && first.endsWith(second.charAt(0));
+  return inOneRun ? [first + second.slice(1)] : [stemPattern(second), stemPattern(first)];
 }

@@ -2,13 +2,14 @@
 import { CHAT_HISTORY_MESSAGES, type ChatTurn } from '@gistling/shared';
 import { unitsMatching } from './concordance';
 import type { PassageIndex } from './passageIndex';
-import { exactPattern, partPatterns, stemPattern } from './patterns';
+import { EDGE, exactPattern, pairPatterns, partPatterns, stemPattern } from './patterns';
 import { readQuestion, type Asked } from './question';
 import { ScoreSheet } from './ScoreSheet';
 
 /** Against a match of the stem, or of two neighbouring words, which count 1. */
 const EXACT_WEIGHT = 0.7;
 const ALL_PARTS_WEIGHT = 1.5;
+const TERMS_PER_QUESTION = 100;
 
 /** The conversation adds at most about as much as one rare word of the question. */
 const HISTORY_CAP = 3.2;
@@ -24,10 +25,15 @@ const NEGLIGIBLE = 0.01;
 
 const highest = (scores: Float64Array): number => scores.reduce((a, b) => Math.max(a, b), 0) || 1;
 
+/** Every look-up reads the whole vocabulary, so a long message is sampled evenly. */
+function sampleOf(items: readonly string[], most: number): string[] {
+  return items.filter((_, at) => at % Math.ceil(items.length / most) === 0);
+}
+
 function questionScores(index: PassageIndex, { terms, wording }: Asked): Float64Array {
   const { concordance } = index;
   const sheet = new ScoreSheet(index);
-  for (const term of terms) {
+  for (const term of sampleOf(terms, TERMS_PER_QUESTION)) {
     const hits = unitsMatching(concordance, stemPattern(term));
     const weight = sheet.topicality(hits);
     sheet.add(hits, weight);
@@ -37,8 +43,12 @@ function questionScores(index: PassageIndex, { terms, wording }: Asked): Float64
       sheet.add(unitsMatching(concordance, part), (weight * ALL_PARTS_WEIGHT) / parts.length);
     }
   }
-  const stems = terms.length > 0 ? wording.map(stemPattern) : [];
-  stems.slice(1).forEach((stem, at) => sheet.add(unitsMatching(concordance, stem, stems[at]), 1));
+  const pairs =
+    terms.length > 0 ? wording.slice(1).map((term, at) => wording[at] + EDGE + term) : [];
+  for (const pair of sampleOf([...new Set(pairs)], TERMS_PER_QUESTION)) {
+    const [first = '', second = ''] = pair.split(EDGE);
+    sheet.add(unitsMatching(concordance, ...pairPatterns(first, second)), 1);
+  }
   return sheet.unitScores();
 }
 
@@ -47,7 +57,7 @@ function historyScores(index: PassageIndex, history: readonly ChatTurn[]): Float
   const newestFirst = history.slice(-CHAT_HISTORY_MESSAGES).reverse();
   newestFirst.forEach(({ content }, age) => {
     const { terms } = readQuestion(content);
-    const sample = terms.filter((_, at) => at % Math.ceil(terms.length / TERMS_PER_TURN) === 0);
+    const sample = sampleOf(terms, TERMS_PER_TURN);
     // A long answer on an earlier topic must not outvote a short one on the latest.
     const weight = HISTORY_FADE ** Math.floor(age / 2) / Math.sqrt(sample.length);
     for (const stem of sample.map(stemPattern))

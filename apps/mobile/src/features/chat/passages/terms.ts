@@ -6,10 +6,10 @@ const IS_IDEOGRAPHIC = new RegExp(`[${IDEOGRAPHIC}]`, 'u');
 const IS_UNSPACED = new RegExp(`[${IDEOGRAPHIC}${UNSPACED_ALPHABETS}]`, 'u');
 const IS_WORD_CHARACTER = /[\p{L}\p{N}\p{M}\u00ad]/u;
 
-// The kinds of character. An unspaced kind's value is also the length of its n-grams.
+// The kinds of character.
 const SPACED = 1;
-const PAIRED = 2;
-const TRIPLED = 3;
+const IDEOGRAPH = 2;
+const UNSPACED_LETTER = 3;
 const SEPARATOR = 4;
 
 /** Filled as characters are met: a look-up is far quicker than a Unicode property test. */
@@ -21,8 +21,8 @@ function kindOf(codePoint: number): number {
   const character = String.fromCodePoint(codePoint);
   let kind = SPACED;
   if (!IS_WORD_CHARACTER.test(character)) kind = SEPARATOR;
-  else if (IS_IDEOGRAPHIC.test(character)) kind = PAIRED;
-  else if (IS_UNSPACED.test(character)) kind = TRIPLED;
+  else if (IS_IDEOGRAPHIC.test(character)) kind = IDEOGRAPH;
+  else if (IS_UNSPACED.test(character)) kind = UNSPACED_LETTER;
   knownKinds[codePoint] = kind;
   return kind;
 }
@@ -30,11 +30,18 @@ function kindOf(codePoint: number): number {
 export const isUnspaced = (term: string): boolean => IS_UNSPACED.test(term);
 export const isIdeographic = (term: string): boolean => IS_IDEOGRAPHIC.test(term);
 
-function visitGrams(run: string, size: number, visit: (token: string) => void): void {
-  for (let at = 0; at === 0 || at + size <= run.length; at += 1) visit(run.slice(at, at + size));
+/** The overlapping pieces of that size; a shorter run is its own piece. */
+export function gramsOf(run: string, size: number): string[] {
+  const grams = [run.slice(0, size)];
+  for (let at = 1; at + size <= run.length; at += 1) grams.push(run.slice(at, at + size));
+  return grams;
 }
 
-/** Visits each word as it is written; in a script without spaces, each overlapping n-gram. */
+/**
+ * Visits what an index stores, as it is written: each word, each run of Chinese or Japanese, and
+ * each three letters of another unspaced script. Pairs of ideographs repeat so seldom that storing
+ * them would take more room than the runs in which they can be found.
+ */
 export function forEachToken(text: string, visit: (token: string) => void): void {
   let runStart = 0;
   let runKind = SEPARATOR;
@@ -42,8 +49,8 @@ export function forEachToken(text: string, visit: (token: string) => void): void
     const codePoint = at < text.length ? text.codePointAt(at)! : 0;
     const kind = kindOf(codePoint);
     if (kind !== runKind) {
-      if (runKind === SPACED) visit(text.slice(runStart, at));
-      else if (runKind !== SEPARATOR) visitGrams(text.slice(runStart, at), runKind, visit);
+      if (runKind === UNSPACED_LETTER) gramsOf(text.slice(runStart, at), 3).forEach(visit);
+      else if (runKind !== SEPARATOR) visit(text.slice(runStart, at));
       runStart = at;
       runKind = kind;
     }
@@ -66,8 +73,12 @@ export function fold(text: string): string {
     .replace(VARIANT_LETTER, (letter) => PLAIN_LETTERS[letter]!);
 }
 
+/** What is looked up: folded tokens, with Chinese and Japanese in pairs of characters. */
 export function termsOf(text: string): string[] {
   const tokens: string[] = [];
   forEachToken(text, (token) => tokens.push(token));
-  return fold(tokens.join('\n')).split('\n').filter(Boolean);
+  return fold(tokens.join('\n'))
+    .split('\n')
+    .filter(Boolean)
+    .flatMap((token) => (isIdeographic(token) ? gramsOf(token, 2) : token));
 }
