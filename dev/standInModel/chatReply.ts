@@ -7,13 +7,14 @@ import type { ModelCall } from '@gistling/relay/src/services/model';
 import { readLines, type Line } from './studyText';
 
 const KEY_SENTENCES = 5;
-/** A word in this many sentences is one that the text is about. */
+/** A word in this many sentences is one that the text is about, unless it is a short one. */
 const TOPIC_SENTENCES = 4;
+const EVERYDAY_STEM = /^[a-z]{1,5}$/;
 const MOST_TERMS = 0.7;
 /** Words that fit any subject, so they say nothing about whether the text covers a question. */
 const ANY_SUBJECT = new Set(
-  `between called come compare define definition difference first happen last made make matter need
-  next occur place play purpose role second take today two use used work`
+  `between called come compare define definition difference first function happen last made make
+  matter need next occur place play purpose role second take today two use used work`
     .split(/\s+/)
     .map(stemOf),
 );
@@ -44,8 +45,12 @@ function isCovered(subject: string[], lines: Line[]): boolean {
   });
   if (held.some(({ length }) => length > subject.length * MOST_TERMS)) return true;
   const uses = subject.map((term) => held.filter((terms) => terms.includes(term)).length);
-  const topics = uses.filter((count) => count >= TOPIC_SENTENCES).length;
-  return topics > 0 && topics >= uses.filter((count) => count === 0).length;
+  const absent = uses.filter((count) => count === 0).length;
+  const enough = absent > 0 ? TOPIC_SENTENCES : TOPIC_SENTENCES / 2;
+  const topics = subject.filter(
+    (term, at) => uses[at]! >= enough && !EVERYDAY_STEM.test(stemOf(term)),
+  );
+  return topics.length >= Math.max(1, absent);
 }
 
 /** The lines that hold any of the terms, best first. */

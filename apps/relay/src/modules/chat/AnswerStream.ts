@@ -9,7 +9,7 @@ const UNBROKEN_OR_CUT = new RegExp(
     // Only the rest of the sentence tells a price from a formula.
     /[$\\{`](?:(?![.!?]\s|。|```|\$\$|\\\[)[^\n])*/.source,
     /[(（][^)）\n]{0,160}|[[【［⟦][^\]】］⟧\n]{0,160}/.source,
-    /(\s+(?=[\p{L}\p{N}])|(?<=\p{Lo})(?=\p{Lo}{4}))/u.source,
+    /((?<!\s)\s+(?=[\p{L}\p{N}])|(?<=\p{Lo})(?=\p{Lo}{4}))/u.source,
   ].join('|'),
   'gu',
 );

@@ -147,6 +147,7 @@ describe('a question that is not covered', () => {
 describe('failures', () => {
   it.each([
     ['cut off', 'Leaves use light [2]. And', false],
+    ['lost in blank lines', `Light [2].${'\n'.repeat(30_000)}`, false],
     ['empty', ' \n', true],
     ['only citations', '[1][2].', true],
     ['too long', 'Light [2]. '.repeat(1_200), true],
