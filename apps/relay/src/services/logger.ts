@@ -1,5 +1,5 @@
 // The relay's log. Nothing that a caller sent is ever handed to it.
-import { pino, type DestinationStream, type Logger } from 'pino';
+import pino, { type DestinationStream, type Logger } from 'pino';
 
 /** An error's message and fields may quote a learner's text; its class and stack frames cannot. */
 function withoutContent(error: unknown): { type: string; frames?: string[] } {
@@ -16,5 +16,7 @@ function withoutContent(error: unknown): { type: string; frames?: string[] } {
 
 /** Log an error as `{ fault }`: under pino's own `err`, its message would become the line's. */
 export function createLogger(level: string, destination?: DestinationStream): Logger {
-  return pino({ level, base: null, serializers: { fault: withoutContent } }, destination);
+  // On a thread, pino would lose its buffered lines at exit, a crash report among them.
+  const stream = destination ?? pino.destination({ dest: 1, sync: true });
+  return pino({ level, base: null, serializers: { fault: withoutContent } }, stream);
 }
