@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { space, type Hue } from '../theme/tokens';
 import { Glyph } from './Glyph';
 import { Column, layout } from './Stacks';
@@ -15,6 +15,8 @@ interface SpotlightProps {
   children?: ReactNode;
 }
 
+const ROOM_FOR_A_PICTURE = 700;
+
 /** The middle of a screen that is empty, finished or has failed: what is so, and what to do next. */
 export function Spotlight({
   icon,
@@ -23,13 +25,13 @@ export function Spotlight({
   message,
   children,
 }: SpotlightProps): ReactElement {
-  return (
-    <Column gap="lg" style={styles.stage}>
-      <View style={styles.patch}>
+  const { height, fontScale } = useWindowDimensions();
+ return ( <Column gap="lg" style={styles.stage}>
+      {height / fontScale >= ROOM_FOR_A_PICTURE && (<View style={styles.patch}>
         <StitchedTile hue={hue} faceStyle={layout.centre}>
           <Glyph icon={icon} tone={hue} size={40} />
         </StitchedTile>
-      </View>
+      </View>)}
       <Column gap="sm">
         <Typography role="heading" variant="title" centred>
           {title}

@@ -5,6 +5,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { space } from '../../theme/tokens';
 import { Glyph } from '../Glyph';
 import { IconBadge } from '../IconBadge';
 import { Column, layout, Row } from '../Stacks';
@@ -23,7 +24,7 @@ export function Journey(): ReactElement {
       top
       gap="none"
       accessible
-      role="img"
+      style={styles.picture} role="img"
       aria-label="From your phone, encrypted, to our relay; from there, encrypted, to Mistral AI"
     >
       {STOPS.map(({ label, icon, hue }, index) => (
@@ -51,4 +52,4 @@ export function Journey(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ stop: { alignItems: 'center' }, step: { height: 44 } });
+const styles = StyleSheet.create({ picture: { marginHorizontal: -space.sm }, stop: { alignItems: 'center' }, step: { height: 44 } });

@@ -14,7 +14,7 @@ import { space } from '../../theme/tokens';
 import { Button } from '../Button';
 import { Glyph } from '../Glyph';
 import { Logo } from '../Logo';
-import { Dock, Page, PageBody } from '../Page';
+import {  Page, PageBody } from '../Page';
 import { Panel } from '../Panel';
 import { Pill } from '../Pill';
 import { Column, Row } from '../Stacks';
@@ -41,7 +41,7 @@ export function PrivacyNotice({ onAnswered }: { onAnswered?: () => void }): Reac
       hue: 'violet',
       title: 'Sent only when you ask',
       detail:
-        'The text (in a chat, with the latest messages), the pages to be recognised, or the web address to be fetched.',
+        'The text (in a chat, with the latest messages), the photographed or scanned pages to be recognised, or the web address to be fetched.',
     },
     {
       icon: Hourglass,
@@ -66,7 +66,7 @@ export function PrivacyNotice({ onAnswered }: { onAnswered?: () => void }): Reac
             </Typography>
           </Column>
         </Row>
-        <Panel style={styles.journey}>
+        <Panel>
           <Journey />
         </Panel>
         <Panel style={styles.points}>
@@ -90,22 +90,22 @@ export function PrivacyNotice({ onAnswered }: { onAnswered?: () => void }): Reac
             onPress={openAiExplanation}
           />
         </Panel>
-      </PageBody>
-      <Dock style={styles.dock}>
+      {/* They scroll with the notice, so that on a small phone all of it is passed before answering. */}
+<Column gap="xs" style={styles.answers}>
         <Button label="Understood" onPress={() => answer(true)} />
         <Button
           label={privacyAccepted ? 'Turn AI features off' : 'Not now'}
           look="bare"
           onPress={() => answer(false)}
         />
-      </Dock>
+      </Column></PageBody>
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
   body: { justifyContent: 'center', gap: space.md, maxWidth: 480, paddingBottom: space.sm },
-  journey: { paddingHorizontal: space.sm, paddingVertical: space.md },
+  
   points: { paddingBottom: space.sm },
-  dock: { gap: space.xs, maxWidth: 480, paddingBottom: space.sm },
+  answers: { marginTop: space.sm },
 });

@@ -29,7 +29,7 @@ export function QuizSetup({ onResume }: { onResume?: () => void }): ReactElement
           icon={ListChecks}
           hue="sky"
           title="Test yourself"
-          message="Every answer comes with the passage that proves it. How many questions?"
+          message="Every answer comes with the passage behind it. How many questions?"
         >
           <Selector label="Number of questions" options={SIZES} value={size} onChange={setSize} />
           <CoverageNote />

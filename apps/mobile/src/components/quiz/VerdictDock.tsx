@@ -30,7 +30,8 @@ export function VerdictDock({ question, right, last, onNext }: VerdictDockProps)
             {right ? 'Right' : 'Wrong'}
           </Typography>
         </Row>
-        <Typography>{question.explanation}</Typography>
+        {!right && <Typography variant="strong">{`Right answer: ${question.options[question.correctIndex]}`}</Typography>}
+<Typography>{question.explanation}</Typography>
         <SourceChip source={question.source} />
       </ScrollView>
       <Button label={last ? 'See result' : 'Next question'} hue={hue} onPress={onNext} />
@@ -41,7 +42,7 @@ export function VerdictDock({ question, right, last, onNext }: VerdictDockProps)
 const useStyles = themedStyles((palette) => ({
   dock: {
     ...readable,
-    maxHeight: '50%',
+    maxHeight: '55%',
     gap: space.md,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
