@@ -1,9 +1,11 @@
 // Reads each PDF of a set with the app's own reader.
 import { join } from 'node:path';
 import { readPdf } from '../../apps/mobile/src/lib/pdf/readPdf';
+import { tolerateReadAhead } from '../support/pdfText';
 import { importSet } from './importSet';
 
 export function evaluate(setDir: string, outDir: string) {
+  tolerateReadAhead();
   return importSet(join(setDir, 'pdf'), /\.pdf$/i, outDir, async (bytes) => {
     const reading = await readPdf(bytes);
     if (reading.refusal === 'password' || reading.refusal === 'too-many-pages')

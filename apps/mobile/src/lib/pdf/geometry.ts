@@ -1,5 +1,6 @@
 // Where text stands. Each box is measured in its own frame: the page turned until the text is
 // upright, with x to the right and y downwards.
+import type { Filled } from './lists';
 
 export interface Box {
   left: number;
@@ -95,4 +96,10 @@ export function usualSize(pieces: { text: string; size: number }[]): number {
   let remaining = pieces.reduce((sum, piece) => sum + piece.text.length, 0) / 2;
   const bySize = [...pieces].sort((a, b) => b.size - a.size);
   return bySize.find((piece) => (remaining -= piece.text.length) <= 0)?.size ?? 0;
+}
+
+/** `pieces` stand side by side. */
+export function asOneLine(pieces: Filled<Line>): Line {
+  const text = pieces.map((piece) => piece.text).join(' ');
+  return { ...pieces[0], ...spanOf(pieces), size: usualSize(pieces), text };
 }

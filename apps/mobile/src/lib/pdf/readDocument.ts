@@ -6,13 +6,13 @@ import type { TextPage } from './geometry';
 import type { PdfReading, PdfReadOptions, PdfRefusal } from './pdfTypes';
 import { readPage } from './readPage';
 
-const FRAME_MS = 16;
+const SLICE_MS = 30;
 
 /** pdf.js shares the screen's thread. A timer can cost a frame, so quick pages share one. */
 function createPause(signal?: AbortSignal): () => Promise<void> {
   let resumed = Date.now();
   return async () => {
-    if (Math.abs(Date.now() - resumed) >= FRAME_MS) {
+    if (Math.abs(Date.now() - resumed) >= SLICE_MS) {
       await new Promise((resolve) => setTimeout(resolve, 0));
       resumed = Date.now();
     }

@@ -38,5 +38,5 @@ export async function readPage(source: PDFPageProxy): Promise<TextPage | null> {
     height: angle % 180 === 90 ? width : height,
     lines,
   };
-  return hidesTextInArtwork(page, artwork) ? null : page;
+  return hidesTextInArtwork(page, artwork, Math.max(width, height)) ? null : page;
 }

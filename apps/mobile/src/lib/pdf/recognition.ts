@@ -61,10 +61,11 @@ export function isGarbled(runs: Run[]): boolean {
 export function hidesTextInArtwork(
   { lines, height, angle }: TextPage,
   { pictureShare, pathLength }: Artwork,
+  longestSide: number,
 ): boolean {
   if (pictureShare < 0.03 && pathLength < WRITING_PATH_LENGTH) return false;
   // Page numbers, and the stamps of scanners and libraries, are small and keep to the edges.
-  const isSmall = (size: number) => size < 0.025 * height;
+  const isSmall = (size: number) => size < 0.018 * longestSide;
   const body = lines.filter(
     (line) =>
       line.angle === angle &&

@@ -148,11 +148,13 @@ export class RunCollector {
   }
 
   /** Measures one em at the start of a line, with the page turned until the text is upright. */
-  private frameOf([a, b, c, d, x, y]: Matrix) {
-    const degrees = (Math.atan2(b, a) * 180) / Math.PI;
-    const angle = (Math.round(degrees / ANGLE_STEP) * ANGLE_STEP + 360) % 360;
-    const cos = Math.cos((angle * Math.PI) / 180);
-    const sin = Math.sin((angle * Math.PI) / 180);
+  private frameOf(em: Matrix) {
+    const { 0: a, 1: b, 2: c, 3: d, 4: x, 5: y } = em;
+    const steps =
+      a > 0 && b === 0 ? 0 : Math.round((Math.atan2(b, a) * 180) / Math.PI / ANGLE_STEP);
+    const angle = (steps * ANGLE_STEP + 360) % 360;
+    const cos = angle === 0 ? 1 : Math.cos((angle * Math.PI) / 180);
+    const sin = angle === 0 ? 0 : Math.sin((angle * Math.PI) / 180);
     const { width, height } = this.page;
     return {
       angle,

@@ -15,6 +15,8 @@ export function isProse(lines: Line[]): boolean {
   );
 }
 
+const isList = (lines: Line[]) => shareOf(lines, ({ text }) => STARTS_LIST_ITEM.test(text)) > 0.3;
+
 /** How far from `start` the lines keep clear of the gutter, which narrows to fit them. */
 function followGutter(lines: Line[], start: number, gutter: Span): number {
   for (let end = start; ; end += 1) {
@@ -33,7 +35,7 @@ export function untangleColumns(drawn: Line[]): Line[] {
   for (let start = 0; start + 1 < lines.length; start += 1) {
     const line = lines[start] as Line;
     const next = lines[start + 1] as Line;
-    if (next.left < line.right || widthOf(line) < 3 * line.size) continue;
+    if (next.left < line.right || widthOf(line) < 1.5 * line.size) continue;
     if (Math.abs(next.baseline - line.baseline) > 1.5 * line.size) continue;
 
     const gutter = { left: line.right, right: next.left };
@@ -43,7 +45,9 @@ export function untangleColumns(drawn: Line[]): Line[] {
     const left = stretch.filter(isLeft);
     const beside = turns.map(([first]) => first).filter((first) => !isLeft(first));
     const isRowByRow = shareOf(turns, (turn) => isLeft(turn[0]) && turn.length === 1) > 0.35;
-    if (isRowByRow && isProse(left) && isProse(beside)) {
+    // A slide may draw the headings of two lists first, and then the lists.
+    const isTwoLists = turns.length === 4 && turns.slice(2).every(isList);
+    if (isTwoLists || (isRowByRow && isProse(left) && isProse(beside))) {
       const sorted = [...left, ...stretch.filter((each) => !isLeft(each))];
       sorted.forEach((each, offset) => (lines[start + offset] = each));
       start += left.length - 1;
@@ -60,7 +64,7 @@ export function rowsAcross(columns: Line[][]): Line[][][] {
   const values = others.flat();
   if (labels.length < 3 || labels.length * values.length > 100_000) return [];
   if (shareOf(labels, (line) => widthOf(line) < 13 * line.size) < 0.8 || isProse(labels)) return [];
-  if (shareOf(labels, ({ text }) => STARTS_LIST_ITEM.test(text)) > 0.3) return [];
+  if (isList(labels)) return [];
 
   const starts = labels.filter((label) => values.some((value) => areLevel(label, value)));
   if (starts.length < 0.9 * labels.length) return [];

@@ -1,7 +1,15 @@
 // Puts a page's lines in reading order by cutting it along its white space, again and again.
 // Position decides the order of the pieces. The order of drawing only decides where to cut first:
 // lines drawn one after the other belong together, as in a column or a table's row.
-import { areLevel, bottomOf, isUnder, topOf, type Line, type TextPage } from '../geometry';
+import {
+  areLevel,
+  bottomOf,
+  isUnder,
+  overlapOf,
+  topOf,
+  type Line,
+  type TextPage,
+} from '../geometry';
 import { groupBy } from '../lists';
 import { untangleColumns } from './columns';
 
@@ -17,7 +25,15 @@ interface Cut {
 const DEEPEST = 40;
 
 /** The cost of parting a line from the one drawn after it. */
-function bondBetween(line: Line, next: Line): number {
+function bondBetween(line: Line, next: Line, afterNext?: Line): number {
+  // A line that reaches over two cells stands above their table.
+  if (
+    afterNext &&
+    areLevel(next, afterNext) &&
+    isUnder(afterNext, line, 3.5) &&
+    overlapOf(line, next) > 0
+  )
+    return 1;
   if (isUnder(next, line, 1.6)) return 9;
   return isUnder(next, line, 3.5) || (areLevel(line, next) && next.left > line.left) ? 3 : 1;
 }
@@ -42,7 +58,7 @@ function cheapestCut(
   const changes = new Array<number>(gaps + 1).fill(0);
   lines.forEach((line, index) => {
     const next = lines[index + 1] ?? line;
-    const bond = bondBetween(line, next) * Math.sign(bandOf(next) - bandOf(line));
+    const bond = bondBetween(line, next, lines[index + 2]) * Math.sign(bandOf(next) - bandOf(line));
     (changes[bandOf(line)] as number) += bond;
     (changes[bandOf(next)] as number) -= bond;
   });

@@ -10,6 +10,8 @@ export const PAGE_NUMBER = new RegExp(
   'i',
 );
 
+const NUMBERED_HEADING = new RegExp(`^(?!${PAGE_WORD})\\p{L}+ \\d`, 'iu');
+
 /** How far from the top or bottom edge a head can stand, as a share of the page's height. */
 const MARGIN = 0.2;
 const NARROW_MARGIN = 0.12;
@@ -110,6 +112,10 @@ export function withoutRunningHeads(pages: TextPage[]): TextPage[] {
     const others = repeats.get(line) ?? [];
     // What a title page tags as content may serve as the head of the other pages.
     if (!line.artifact && shareOf(others, (other) => other.artifact) > 0.5) return false;
+    // "Question 2" on the second page counts along with the pages only by chance.
+    const isCounting = others.some((other) => other.text !== line.text);
+    if (isCounting && line.size >= bodySize && NUMBERED_HEADING.test(line.text))
+      return line.artifact;
     return isModest(line) && (line.artifact || others.length >= (pages.length > 5 ? 2 : 1));
   }
 

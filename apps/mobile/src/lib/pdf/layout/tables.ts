@@ -1,5 +1,13 @@
 // Finds the tables among the pieces that stand side by side, and writes them row by row.
-import { areLevel, overlapOf, spanOf, usualSize, type Line, type Span } from '../geometry';
+import {
+  areLevel,
+  asOneLine,
+  centreOf,
+  overlapOf,
+  spanOf,
+  type Line,
+  type Span,
+} from '../geometry';
 import { lastOf, shareOf, stretchesOf, type Filled } from '../lists';
 import { isProse, rowsAcross } from './columns';
 import type { Piece } from './readingOrder';
@@ -27,16 +35,29 @@ function rowsOf(piece: Piece): Filled<Cell[]> | null {
   return cells.some((cell) => cell.length > MOST_CELL_LINES) ? null : [cells];
 }
 
-function guttersOf(row: Cell[]): Span[] {
-  const spans = row.map(spanOf);
-  return spans
+/** The gap before each cell but the first, and that cell. */
+function guttersOf(row: Cell[]): (Span & { cell: Span })[] {
+  const cells = row.map(spanOf);
+  return cells
     .slice(1)
-    .map((span, index) => ({ left: spans[index]?.right ?? 0, right: span.left }));
+    .map((cell, index) => ({ left: cells[index]?.right ?? 0, right: cell.left, cell }));
 }
 
+/** Wide spaces in justified lines fall under each other too, but the words beside them do not align. */
 function shareGutter(row: Cell[], above: Cell[]): boolean {
-  const gutters = guttersOf(above);
-  return guttersOf(row).some((gutter) => gutters.some((other) => overlapOf(gutter, other) > 0));
+  const em = row[0]?.[0]?.size ?? 0;
+  const others = guttersOf(above);
+  return guttersOf(row).some((gutter) =>
+    others.some((other) => {
+      const offsets = [
+        gutter.left - other.left,
+        gutter.right - other.right,
+        centreOf(gutter.cell) - centreOf(other.cell),
+      ];
+      const isAligned = offsets.some((offset) => Math.abs(offset) < 0.08 * em);
+      return overlapOf(gutter, other) > (isAligned ? 0 : em);
+    }),
+  );
 }
 
 /** Gives a short row its empty cells, so that no value slips under the wrong heading. */
@@ -51,7 +72,7 @@ function withEmptyCells(rows: Table): Table {
     const filled: Cell[] = [];
     row.forEach((cell, index) => {
       const span = spanOf(cell);
-      const overlaps = columns.map((column) => Math.min(0, overlapOf(column, span)));
+      const overlaps = columns.map((column) => overlapOf(column, span));
       const column = Math.min(overlaps.indexOf(Math.max(...overlaps)), most - row.length + index);
       while (filled.length < column) filled.push([]);
       filled.push(cell);
@@ -71,11 +92,10 @@ function unfold(piece: Piece): (Line | Table)[] {
   if (!Array.isArray(piece)) return [piece];
   const rows = rowsAcross(piece.map((side) => side.flatMap(linesOf)));
   if (isTable(rows)) return [rows];
-  const lines = linesOf(piece);
-  const [first] = lines;
-  if (!first || !lines.every((line) => areLevel(line, first))) return piece.flatMap(findTables);
-  const text = lines.map((line) => line.text).join(' ');
-  return [{ ...first, ...spanOf(lines), size: usualSize(lines), text }];
+  const lines = linesOf(piece) as Filled<Line>;
+  return lines.every((line) => areLevel(line, lines[0]))
+    ? [asOneLine(lines)]
+    : piece.flatMap(findTables);
 }
 
 export function findTables(pieces: Piece[]): (Line | Table)[] {

@@ -1,6 +1,15 @@
 // From a page's runs to its lines of text.
-import { topOf, usualSize, type Artwork, type Line, type Run, type Span } from '../geometry';
-import { shareOf } from '../lists';
+import {
+  areLevel,
+  asOneLine,
+  topOf,
+  usualSize,
+  type Artwork,
+  type Line,
+  type Run,
+  type Span,
+} from '../geometry';
+import { shareOf, stretchesOf } from '../lists';
 import { applyBars } from './bars';
 import { gatherRuns } from './gatherRuns';
 import { withoutReadings } from './japanese';
@@ -28,6 +37,23 @@ function linesOf(pageRuns: Run[], write: (runs: Run[]) => string): Line[] {
       artifact: runs.every((run) => run.artifact),
     }))
     .filter((line) => line.text !== '' && line.text !== '…');
+}
+
+/** Rejoins a justified line whose spaces are as wide as the gaps of a table: all alike, all words. */
+function joinStretchedLines(lines: Line[]): Line[] {
+  const rows = stretchesOf(
+    lines,
+    (line, before) => areLevel(line, before) && line.left > before.right,
+  );
+  return rows.flatMap((row) => {
+    if (row.length < 3) return row;
+    const gaps = row.slice(1).map((line, index) => line.left - (row[index] as Line).right);
+    const least = gaps.reduce((a, b) => Math.min(a, b));
+    const isStretched =
+      shareOf(gaps, (gap) => gap < 1.05 * least) > 0.5 &&
+      shareOf(row, ({ text }) => /^\p{Ll}{2}\S*$/u.test(text)) > 0.3;
+    return isStretched ? asOneLine(row) : row;
+  });
 }
 
 /** Gives a large initial, which stands beside several lines, to the first of them. */
@@ -64,7 +90,7 @@ export function buildLines(drawn: Run[], { rules, dots }: Artwork): Line[] {
   evenOutSizes(runs);
   unifyBullets(runs);
   const lines = linesOf(lowerTallSigns(applyBars(runs, rules)), spell);
-  return joinInitials(addDrawnBullets(lines, dots));
+  return joinInitials(addDrawnBullets(joinStretchedLines(lines), dots));
 }
 
 const mirrored = <T extends Span>(span: T): T => ({

@@ -36,7 +36,7 @@ export function turnStackedCharacters(runs: Run[], pageWidth: number): Run[] {
 export function withoutReadings(runs: Run[]): Run[] {
   const kana = runs.filter(({ text }) => text >= 'ぁ' && /^[ぁ-ー ]+$/.test(text));
   if (kana.length === 0) return runs;
-  const largest = 0.6 * usualSize(runs);
+  const largest = 0.6 * usualSize(runs.filter(({ text }) => text >= '\u2e80'));
   const isOver = (reading: Run, base: Run) =>
     reading.size < 0.6 * base.size &&
     Math.abs(base.baseline - reading.baseline - base.size) < 0.4 * base.size &&

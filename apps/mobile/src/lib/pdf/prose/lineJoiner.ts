@@ -84,7 +84,11 @@ export function createLineJoiner(documentLines: string[]): LineJoiner {
       return line;
     if (HYPHEN_AT_END.test(line.slice(-2)))
       return line.slice(0, -1) + mendHyphen(line.slice(0, -1), next);
-    if (/\S[–—/]$/.test(line.slice(-2)) || UNSPACED.test(end + start)) return line;
+    if (
+      (/\S[–—/]$/.test(line.slice(-2)) && !lastToken.includes('://')) ||
+      UNSPACED.test(end + start)
+    )
+      return line;
     return hasKoreanSpace(end, start) ? `${line} ` : line;
   }
 

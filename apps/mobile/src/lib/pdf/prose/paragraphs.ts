@@ -2,7 +2,7 @@
 import { areSameSize, centreOf, isUnder, spanOf, widthOf, type Line, type Span } from '../geometry';
 import { STARTS_LIST_ITEM, STARTS_WITH_BULLET } from '../lines/listMarkers';
 import { UNSPACED } from '../lines/spell';
-import { groupBy, lastOf, stretchesOf, type Filled } from '../lists';
+import { groupBy, lastOf, shareOf, stretchesOf, type Filled } from '../lists';
 
 export interface Paragraph {
   lines: Filled<Line>;
@@ -44,6 +44,22 @@ export function measureLinePitch(lines: Line[]): LinePitch {
   return (line) => pitches.get(Math.round(line.size)) ?? 1.35 * line.size;
 }
 
+/** How wide a line could be, judged by the lines set closely with it or, lacking those, any nearby. */
+function columnAround(stack: Line[], index: number, pitchOf: LinePitch): Span {
+  const nearby = stack.slice(Math.max(0, index - NEARBY_LINES), index + NEARBY_LINES);
+  const close =
+    stretchesOf(
+      nearby,
+      (line, above) =>
+        areSameSize(line, above) && line.baseline - above.baseline < 1.3 * pitchOf(above),
+    ).find((lines) => lines.includes(stack[index] as Line)) ?? [];
+  const span = spanOf(close);
+  // Short lines of uneven length are a list or an address, not a narrow column.
+  const isColumn =
+    close.length > 2 && shareOf(close, (line) => widthOf(line) > 0.85 * widthOf(span)) > 0.6;
+  return isColumn ? span : spanOf(nearby);
+}
+
 /** Whether the first word of `next` would have fitted at the end of `line`. */
 function endsEarly(line: Line, next: Line, column: Span): boolean {
   const letters = UNSPACED.test(next.text.charAt(0)) ? 1 : `${next.text} `.indexOf(' ');
@@ -70,11 +86,8 @@ function continuesParagraph(line: Line, paragraph: Filled<Line>, column: Span, p
   // A wrapped sentence can put "3." or a dash at the start of a line too.
   if (STARTS_LIST_ITEM.test(line.text) && (isShort || isClosed || (isInList && indent < 0.5)))
     return false;
-  if (
-    !isClosed &&
-    startsInLowerCase(line) &&
-    widthOf(above) > Math.max(0.6 * widthOf(column), 8 * above.size)
-  )
+  const isLong = widthOf(above) > Math.max(0.6 * widthOf(column), 8 * above.size);
+  if (!isClosed && (isLong || above.text.endsWith('-')) && startsInLowerCase(line))
     return spacing < 1.7 && Math.abs(Math.log(line.size / above.size)) < 0.3;
   if (spacing > 1.2 || !areSameSize(above, line)) return false;
 
@@ -85,7 +98,7 @@ function continuesParagraph(line: Line, paragraph: Filled<Line>, column: Span, p
   if (isCentred) return !isClosed;
   if (hangsUnderItem && paragraph.length === 1) return true;
   if (isShort || widthOf(column) < 8 * line.size) return false;
-  if (indent > 0.6) return !isClosed || paragraph.length === 1;
+  if (indent > 0.6) return !isClosed;
   return indent > -0.6 || paragraph.length === 1 || (!isClosed && !/\d$/.test(above.text));
 }
 
@@ -96,11 +109,9 @@ export function paragraphsOf(lines: Line[], pitchOf: LinePitch): Paragraph[] {
     (line, above) => line.angle === above.angle && isUnder(line, above, 2 * WIDEST_PITCH),
   );
   return stacks.flatMap((stack) => {
-    const columnAt = (index: number) =>
-      spanOf(stack.slice(Math.max(0, index - NEARBY_LINES), index + NEARBY_LINES));
     let at = 0;
     const groups = stretchesOf(stack, (line, above, paragraph) =>
-      continuesParagraph(line, paragraph, columnAt((at += 1)), pitchOf(above)),
+      continuesParagraph(line, paragraph, columnAround(stack, at++, pitchOf), pitchOf(above)),
     );
 
     let end = 0;
@@ -108,7 +119,7 @@ export function paragraphsOf(lines: Line[], pitchOf: LinePitch): Paragraph[] {
       const last = lastOf(group);
       const before = groups[index - 1];
       const after = groups[index + 1];
-      const column = columnAt((end += group.length));
+      const column = columnAround(stack, (end += group.length) - 1, pitchOf);
       const isFull =
         widthOf(last) > 8 * last.size && column.right - last.right < 0.25 * widthOf(column);
       return {

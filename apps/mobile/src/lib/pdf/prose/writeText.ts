@@ -18,10 +18,11 @@ export function blocksOf(page: (Line | Table)[], pitchOf: LinePitch): Block[] {
   );
 }
 
-function resumes(paragraph: Paragraph, cutOff: Paragraph): boolean {
+function resumes(paragraph: Paragraph, cutOff: Paragraph, isAfterTable: boolean): boolean {
   const [first] = paragraph.lines;
   if (!areSameSize(lastOf(cutOff.lines), first) || STARTS_LIST_ITEM.test(first.text)) return false;
   if (startsInLowerCase(first)) return true;
+  if (isAfterTable) return false;
   // A heading, or the last point on a slide, has no full stop either.
   const isRunningText = cutOff.lines.length > 1 && !STARTS_LIST_ITEM.test(cutOff.lines[0].text);
   return (
@@ -52,7 +53,7 @@ function mendParagraphs(pages: Block[][], largest: number): Block[] {
         continue;
       }
       let paragraph = block;
-      if (open && resumes(block, open.paragraph)) {
+      if (open && resumes(block, open.paragraph, Array.isArray(blocks[blocks.length - 1]))) {
         paragraph = open.paragraph;
         for (const line of block.lines) paragraph.lines.push(line);
       } else {
