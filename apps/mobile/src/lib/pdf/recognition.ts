@@ -1,6 +1,6 @@
 // Decides whether a page's embedded text can stand for what the page shows.
 import type { Artwork, Run, TextPage } from './geometry';
-import { PAGE_NUMBER } from './layout/runningHeads';
+import { PAGE_NUMBER } from './layout/margins';
 import { groupBy } from './lists';
 
 const SAMPLE_CHARS = 500;

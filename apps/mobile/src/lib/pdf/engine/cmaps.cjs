@@ -7,6 +7,7 @@ const folder = join(dirname(require.resolve('pdfjs-dist/package.json')), 'cmaps'
 
 exports.cmaps = Object.fromEntries(
   readdirSync(folder)
-    .filter((file) => file.endsWith('.bcmap'))
+    // PDF does not predefine the UTF-8 and UTF-32 maps, and they would add 0.6 MB to the app.
+    .filter((file) => file.endsWith('.bcmap') && !/UTF(8|32)/.test(file))
     .map((file) => [basename(file, '.bcmap'), readFileSync(join(folder, file), 'base64')]),
 );

@@ -124,4 +124,14 @@ describe('running heads', () => {
     const kept = bodies.flatMap((body, page) => [line(page).text, body]);
     expect(await readWith((page) => [line(page)])).toBe(kept.join('\n\n'));
   });
+
+  it('keeps the rows of a table that fills every page', async () => {
+    const pages = ['Granite', 'Basalt'].map((rock) =>
+      rowByRow(
+        stacked(['Rock', rock, `Old ${rock}`], { y: 60, pitch: 2 }),
+        stacked(['Sinks', 'yes', 'yes'], { x: 300, y: 60, pitch: 2 }),
+      ),
+    );
+    expect(await read(...pages)).toContain('Rock | Sinks\nGranite | yes\nOld Granite | yes');
+  });
 });

@@ -86,6 +86,15 @@ function standSideBySide(parts: Line[][]): boolean {
   });
 }
 
+function cutsColumnsFirst(down: Cut, across: Cut): boolean {
+  // On a tie, a heading over the first cell of a row comes off before the row is cut into cells.
+  const isHeading = across.parts.length === 2 && across.parts[0]?.length === 1;
+  return (
+    (down.cost < across.cost || (down.cost === across.cost && !isHeading)) &&
+    standSideBySide(down.parts)
+  );
+}
+
 function order(lines: Line[], depth: number): Piece[] {
   if (lines.length < 2 || depth > DEEPEST) return lines;
   const orderPart = (part: Line[]) => order(part, depth + 1);
@@ -96,7 +105,7 @@ function order(lines: Line[], depth: number): Piece[] {
     (line) => line.right + 0.3 * line.size,
   );
 
-  if (down && (!across || (down.cost <= across.cost && standSideBySide(down.parts)))) {
+  if (down && (!across || cutsColumnsFirst(down, across))) {
     // The cells of one row may come apart in several cuts.
     const sides = down.parts.map(orderPart);
     return [

@@ -5,8 +5,6 @@ import { scriptOf, writeScript } from './scripts';
 /** Scripts that put no space between words, and their punctuation. */
 export const UNSPACED =
   /[\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff\u3000-\u30ff\u3400-\u9fff\uff00-\uff9f]/;
-const LETTER_SPACING =
-  /(?<=[\u3000-\u30ff\u3400-\u9fff\uff00-\uff9f]) (?=[\u3000-\u30ff\u3400-\u9fff\uff00-\uff9f](?: |$))/g;
 
 /** Whether a space belongs before `run`, when the line so far reaches to `edge`. */
 export function isSpaced(run: Run, edge: number, size: number): boolean {
@@ -65,5 +63,5 @@ export function spell(runs: Run[]): string {
     if (!script) base = run;
     index = end;
   }
-  return text.replace(LETTER_SPACING, '');
+  return text;
 }

@@ -65,9 +65,10 @@ export function createLineJoiner(documentLines: string[]): LineJoiner {
     if (isSuspended) return '- ';
     const isCapitals = (word: string) => word.length > 1 && word === word.toUpperCase();
     if (isCapitals(head) && isCapitals(tail)) return words.has(start) && words.has(end) ? '-' : '';
-    if (head.length === 1 || /\p{Lu}$/u.test(head) || tail !== end || breaksNoWords) return '-';
-    if (!isEnglish || WORD_PART.test(start) || WORD_PART.test(end)) return '';
+    if (head.length === 1 || /\p{Lu}$/u.test(head) || tail !== end) return '-';
     const isWord = (word: string) => word.length > 2 && words.has(word);
+    if (breaksNoWords && (isWord(start) || isWord(end))) return '-';
+    if (!isEnglish || WORD_PART.test(start) || WORD_PART.test(end)) return '';
     return PREFIX.test(start) || SUFFIX.test(end) || (isWord(start) && isWord(end)) ? '-' : '';
   }
 

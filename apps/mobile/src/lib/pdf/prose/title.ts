@@ -1,7 +1,7 @@
 // Chooses a title for the document.
 import { countWords } from '@gistling/shared';
 import { areSameSize, isUnder, usualSize, type Line } from '../geometry';
-import { PAGE_NUMBER } from '../layout/runningHeads';
+import { PAGE_NUMBER } from '../layout/margins';
 import { stretchesOf } from '../lists';
 import type { LineJoiner } from './lineJoiner';
 
