@@ -21,7 +21,9 @@ test('feedback leads to the source in a long text, and Back returns to the quest
   relay,
 }) => {
   relay.script('quiz', canned);
-  await learner.startWithDocument(`${SAMPLE.repeat(4)}\nThe **very last** sentence is $x^2$ long.`);
+  await learner.startWithDocument(
+    `${SAMPLE.repeat(4)}\n${'This paragraph is taller than a screen. '.repeat(45)}The **very last** sentence is $x^2$ long.`,
+  );
   await learner.generate('Quiz');
   await learner.tap(RIGHT);
   await learner.sees('The text says so about light.');

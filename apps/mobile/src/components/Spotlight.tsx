@@ -26,12 +26,15 @@ export function Spotlight({
   children,
 }: SpotlightProps): ReactElement {
   const { height, fontScale } = useWindowDimensions();
- return ( <Column gap="lg" style={styles.stage}>
-      {height / fontScale >= ROOM_FOR_A_PICTURE && (<View style={styles.patch}>
-        <StitchedTile hue={hue} faceStyle={layout.centre}>
-          <Glyph icon={icon} tone={hue} size={40} />
-        </StitchedTile>
-      </View>)}
+  return (
+    <Column gap="lg" style={styles.stage}>
+      {height / fontScale >= ROOM_FOR_A_PICTURE && (
+        <View style={styles.patch}>
+          <StitchedTile hue={hue} faceStyle={layout.centre}>
+            <Glyph icon={icon} tone={hue} size={40} />
+          </StitchedTile>
+        </View>
+      )}
       <Column gap="sm">
         <Typography role="heading" variant="title" centred>
           {title}

@@ -9,7 +9,7 @@ import { themedStyles } from '../../theme/palette';
 import { corner, space } from '../../theme/tokens';
 import { Glyph } from '../Glyph';
 import { Pill } from '../Pill';
-import { Row } from '../Stacks';
+import { layout, Row } from '../Stacks';
 import { Touchable } from '../Touchable';
 import { Typography } from '../Typography';
 
@@ -22,7 +22,7 @@ export function SourceLink({ source }: { source: TextRange }): ReactElement {
   );
 }
 
-/** Shows the passage itself, cut from the stored text. */
+/** Shows the passage itself, cut from the stored text. On one line, it is a slim chip. */
 export function SourceChip({
   source,
   lines = 2,
@@ -33,20 +33,27 @@ export function SourceChip({
   const styles = useStyles();
   const document = useOpenDocument();
   const quote = quotation(document, source);
+  const passage = (
+    <Typography variant="note" numberOfLines={lines} style={layout.shrink}>
+      {quote}
+    </Typography>
+  );
   return (
     <Touchable
       aria-label={`${LABEL}: ${quote}`}
       onPress={() => showInText(document.id, source)}
       style={styles.chip}
     >
-      <Typography variant="note" numberOfLines={lines}>
-        {quote}
-      </Typography>
-      <Row gap="xs">
-        <Glyph icon={TextSearch} tone="amber" size={14} />
-        <Typography variant="caption" tone="amber">
-          {LABEL}
-        </Typography>
+      {lines > 1 && passage}
+      <Row>
+        <Glyph icon={TextSearch} tone="amber" size={15} />
+        {lines > 1 ? (
+          <Typography variant="caption" tone="amber">
+            {LABEL}
+          </Typography>
+        ) : (
+          passage
+        )}
       </Row>
     </Touchable>
   );
@@ -54,6 +61,7 @@ export function SourceChip({
 
 const useStyles = themedStyles((palette) => ({
   chip: {
+    justifyContent: 'center',
     gap: space.xs,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,

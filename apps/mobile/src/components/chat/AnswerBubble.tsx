@@ -67,7 +67,7 @@ export const AnswerBubble = memo(function AnswerBubble({
       )}
       <MarkdownText markdown={content} variant="body" linksFrom={document.text} />
       {sources.map((range, index) => (
-        <SourceChip key={index} source={range} />
+        <SourceChip key={index} source={range} lines={sources.length > 1 ? 1 : 2} />
       ))}
     </Bubble>
   );

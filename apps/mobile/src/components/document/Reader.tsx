@@ -1,6 +1,6 @@
 import { rangesOverlap, type TextRange } from '@gistling/shared';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useMemo, useRef, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useOpenDocument } from '../../features/documents/documents';
 import { readingBlocks } from '../../features/documents/readingBlocks';
@@ -16,33 +16,40 @@ export interface ReaderProps {
   visit?: string;
 }
 
-/** The document's paragraphs. With a passage, the list opens there and marks it. */
+/** First to the paragraph, which gets it measured, then to the place within it. */
+async function scrollTo(
+  offset: number,
+  blocks: TextRange[],
+  list: FlashListRef<TextRange>,
+): Promise<void> {
+  const index = blocks.findIndex(({ end }) => end > offset);
+  const block = blocks[index];
+  if (!block) return;
+  const share = Math.max(0, offset - block.start) / (block.end - block.start);
+  for (let pass = 0; pass < 2; pass += 1) {
+    const viewOffset = share * (list.getLayout(index)?.height ?? 0) - LEAD_IN;
+    await list.scrollToIndex({ index, viewOffset, animated: false });
+  }
+}
+
+/** The document's paragraphs. With a passage, the list scrolls there and marks it. */
 export function Reader({ passage, visit }: ReaderProps): ReactElement {
   const document = useOpenDocument();
   const blocks = useMemo(() => readingBlocks(document), [document]);
   const list = useRef<FlashListRef<TextRange>>(null);
-  const index = passage ? blocks.findIndex((block) => block.end > passage.start) : -1;
+  const [loaded, setLoaded] = useState(false);
+  const start = passage?.start;
 
-  function bringPassageUp(): void {
-    const block = blocks[index];
-    const height = block && list.current?.getLayout(index)?.height;
-    if (!passage || !block || !height) return;
-    const share = Math.max(0, passage.start - block.start) / (block.end - block.start);
-    void list.current?.scrollToIndex({
-      index,
-      viewOffset: share * height - LEAD_IN,
-      animated: false,
-    });
-  }
+  useEffect(() => {
+    if (loaded && list.current && start !== undefined) void scrollTo(start, blocks, list.current);
+  }, [blocks, loaded, start, visit]);
 
   return (
     <FlashList
-      key={visit}
       ref={list}
       tabIndex={0}
       data={blocks}
-      initialScrollIndex={Math.max(0, index)}
-      onLoad={bringPassageUp}
+      onLoad={() => setLoaded(true)}
       keyExtractor={({ start }) => String(start)}
       renderItem={({ item }) => (
         <Paragraph

@@ -24,7 +24,8 @@ export function Journey(): ReactElement {
       top
       gap="none"
       accessible
-      style={styles.picture} role="img"
+      style={styles.picture}
+      role="img"
       aria-label="From your phone, encrypted, to our relay; from there, encrypted, to Mistral AI"
     >
       {STOPS.map(({ label, icon, hue }, index) => (
@@ -52,4 +53,8 @@ export function Journey(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ picture: { marginHorizontal: -space.sm }, stop: { alignItems: 'center' }, step: { height: 44 } });
+const styles = StyleSheet.create({
+  picture: { marginHorizontal: -space.sm },
+  stop: { alignItems: 'center' },
+  step: { height: 44 },
+});

@@ -14,7 +14,7 @@ import { space } from '../../theme/tokens';
 import { Button } from '../Button';
 import { Glyph } from '../Glyph';
 import { Logo } from '../Logo';
-import {  Page, PageBody } from '../Page';
+import { Page, PageBody } from '../Page';
 import { Panel } from '../Panel';
 import { Pill } from '../Pill';
 import { Column, Row } from '../Stacks';
@@ -90,22 +90,23 @@ export function PrivacyNotice({ onAnswered }: { onAnswered?: () => void }): Reac
             onPress={openAiExplanation}
           />
         </Panel>
-      {/* They scroll with the notice, so that on a small phone all of it is passed before answering. */}
-<Column gap="xs" style={styles.answers}>
-        <Button label="Understood" onPress={() => answer(true)} />
-        <Button
-          label={privacyAccepted ? 'Turn AI features off' : 'Not now'}
-          look="bare"
-          onPress={() => answer(false)}
-        />
-      </Column></PageBody>
+        {/* They scroll with the notice, so that on a small phone all of it is passed before answering. */}
+        <Column gap="xs" style={styles.answers}>
+          <Button label="Understood" onPress={() => answer(true)} />
+          <Button
+            label={privacyAccepted ? 'Turn AI features off' : 'Not now'}
+            look="bare"
+            onPress={() => answer(false)}
+          />
+        </Column>
+      </PageBody>
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
   body: { justifyContent: 'center', gap: space.md, maxWidth: 480, paddingBottom: space.sm },
-  
+
   points: { paddingBottom: space.sm },
   answers: { marginTop: space.sm },
 });

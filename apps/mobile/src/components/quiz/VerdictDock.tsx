@@ -30,8 +30,10 @@ export function VerdictDock({ question, right, last, onNext }: VerdictDockProps)
             {right ? 'Right' : 'Wrong'}
           </Typography>
         </Row>
-        {!right && <Typography variant="strong">{`Right answer: ${question.options[question.correctIndex]}`}</Typography>}
-<Typography>{question.explanation}</Typography>
+        {!right && (
+          <Typography variant="strong">{`Right answer: ${question.options[question.correctIndex]}`}</Typography>
+        )}
+        <Typography>{question.explanation}</Typography>
         <SourceChip source={question.source} />
       </ScrollView>
       <Button label={last ? 'See result' : 'Next question'} hue={hue} onPress={onNext} />

@@ -1,4 +1,4 @@
-import { count, desc, eq, sql as raw } from 'drizzle-orm';
+import { and, count, desc, eq, lte, sql as raw, type SQL } from 'drizzle-orm';
 import type { Sql } from '../../lib/db/database';
 import { documents, flashcards, type SourceType } from '../../lib/db/schema';
 
@@ -17,7 +17,12 @@ export interface LibraryEntry {
 /** Every document, newest first, without its text. */
 export function readLibrary(sql: Sql, dueBy: Date): Promise<LibraryEntry[]> {
   const { id, title, sourceType, wordCount, createdAt } = documents;
-  const { status, dueAt } = flashcards;
+  const { documentId, status, dueAt } = flashcards;
+  const cardsWhere = (...conditions: SQL[]): SQL<number> =>
+    raw`${sql
+      .select({ count: count() })
+      .from(flashcards)
+      .where(and(eq(documentId, id), ...conditions))}`;
   return sql
     .select({
       id,
@@ -25,13 +30,11 @@ export function readLibrary(sql: Sql, dueBy: Date): Promise<LibraryEntry[]> {
       sourceType,
       wordCount,
       createdAt,
-      cards: count(status),
-      known: raw<number>`count(*) filter (where ${status} = 'known')`,
-      notKnown: raw<number>`count(*) filter (where ${status} = 'unknown')`,
-      due: raw<number>`count(*) filter (where ${status} = 'known' and ${dueAt} <= ${dueBy.getTime()})`,
+      cards: cardsWhere(),
+      known: cardsWhere(eq(status, 'known')),
+      notKnown: cardsWhere(eq(status, 'unknown')),
+      due: cardsWhere(eq(status, 'known'), lte(dueAt, dueBy)),
     })
     .from(documents)
-    .leftJoin(flashcards, eq(flashcards.documentId, id))
-    .groupBy(id)
     .orderBy(desc(createdAt));
 }

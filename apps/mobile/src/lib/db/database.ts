@@ -17,6 +17,7 @@ export interface Database {
 
 // secure_delete overwrites deleted text, and a rollback journal, unlike a WAL, keeps no copy of it.
 const PRAGMAS = `
+  PRAGMA page_size = 16384;
   PRAGMA auto_vacuum = INCREMENTAL;
   PRAGMA foreign_keys = ON;
   PRAGMA secure_delete = ON;

@@ -11,9 +11,10 @@ CREATE TABLE documents (
   word_count INTEGER NOT NULL,
   created_at INTEGER NOT NULL,
   updated_at INTEGER NOT NULL,
-  -- Last, so that reading the other columns never walks through it.
   text TEXT NOT NULL
 );
+-- Holds all that the Library lists, so that listing touches no page with text on it.
+CREATE INDEX library ON documents (id, title, source_type, word_count, created_at);
 
 CREATE TABLE summaries (
   id TEXT PRIMARY KEY NOT NULL,
