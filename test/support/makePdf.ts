@@ -12,7 +12,7 @@ export interface Placed {
   turn?: number;
 }
 
-export interface PageSpec {
+interface PageSpec {
   /** Set large at the top. */
   heading?: string;
   /** Wrapped to the page, with a blank line between paragraphs. About 550 words fit. */

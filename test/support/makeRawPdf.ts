@@ -2,7 +2,7 @@
 // hold no glyph shapes: reading text needs only their names, widths and Unicode maps.
 import { PDFDocument, PDFName, PDFString } from '@cantoo/pdf-lib';
 
-export interface FontSpec {
+interface FontSpec {
   name?: string;
   /** What the codes from "A" on are reported as. Without it, a code is reported as itself. */
   glyphs?: string[];

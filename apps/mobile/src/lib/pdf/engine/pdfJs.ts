@@ -4,7 +4,7 @@ import type { PDFDocumentLoadingTask } from 'pdfjs-dist';
 type PdfJs = typeof import('pdfjs-dist');
 type Listener = (event: { data: unknown }) => void;
 
-export interface PdfEngine {
+interface PdfEngine {
   /** Leaves `bytes` as they are. Destroy the task when done. */
   open: (bytes: Uint8Array) => PDFDocumentLoadingTask;
   library: PdfJs;

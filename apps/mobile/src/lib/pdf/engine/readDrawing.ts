@@ -44,16 +44,19 @@ const moveLine = (state: State, x: number, y: number) =>
 export async function readDrawing(page: PDFPageProxy): Promise<(oneGlyphEach: boolean) => Drawing> {
   const { OPS } = (await loadPdfEngine()).library;
   const { fnArray, argsArray } = await page.getOperatorList();
+  const names: (keyof typeof OPS)[] = [];
+  for (const name of Object.keys(OPS) as typeof names) names[OPS[name]] = name;
+  const steps = fnArray.map((code) => names[code]);
   const viewport = page.getViewport({ scale: 1 });
 
   function fontChoice(index: number): [id: string, size: number] | undefined {
-    if (fnArray[index] === OPS.setFont) return argsArray[index];
-    if (fnArray[index] !== OPS.setGState) return undefined;
+    if (steps[index] === 'setFont') return argsArray[index];
+    if (steps[index] !== 'setGState') return undefined;
     return argsArray[index][0].find(([key]: [string]) => key === 'Font')?.[1];
   }
 
   const fonts = new Map<string, Font>();
-  for (let index = 0; index < fnArray.length; index += 1) {
+  for (let index = 0; index < steps.length; index += 1) {
     const id = fontChoice(index)?.[0];
     if (id && !fonts.has(id)) fonts.set(id, await loadFont(page, id));
   }
@@ -69,10 +72,10 @@ export async function readDrawing(page: PDFPageProxy): Promise<(oneGlyphEach: bo
     // scale under which nothing is drawn.
     let isFrameEmpty = false;
 
-    for (let index = 0; index < fnArray.length; index += 1) {
+    for (let index = 0; index < steps.length; index += 1) {
       const args = argsArray[index];
-      switch (fnArray[index]) {
-        case OPS.showText:
+      switch (steps[index]) {
+        case 'showText':
           text.show(
             args[0] as Shown[],
             state,
@@ -81,77 +84,79 @@ export async function readDrawing(page: PDFPageProxy): Promise<(oneGlyphEach: bo
           );
           isFrameEmpty = false;
           break;
-        case OPS.moveText:
+        case 'moveText':
           moveLine(state, args[0], args[1]);
           break;
-        case OPS.setFont:
-        case OPS.setGState: {
+        case 'setFont':
+        case 'setGState': {
           const choice = fontChoice(index);
-          if (choice) Object.assign(state, { font: fonts.get(choice[0]), size: choice[1] });
+          if (!choice) break;
+          state.font = fonts.get(choice[0]) ?? null;
+          state.size = choice[1];
           break;
         }
-        case OPS.setTextMatrix:
+        case 'setTextMatrix':
           startLine(state, args[0]);
           break;
-        case OPS.beginText:
+        case 'beginText':
           startLine(state, IDENTITY);
           break;
-        case OPS.setLeadingMoveText:
+        case 'setLeadingMoveText':
           state.leading = -args[1];
           moveLine(state, args[0], args[1]);
           break;
-        case OPS.nextLine:
+        case 'nextLine':
           moveLine(state, 0, -state.leading);
           break;
-        case OPS.setCharSpacing:
+        case 'setCharSpacing':
           state.charSpacing = args[0];
           break;
-        case OPS.setWordSpacing:
+        case 'setWordSpacing':
           state.wordSpacing = args[0];
           break;
-        case OPS.setHScale:
+        case 'setHScale':
           state.stretch = args[0] / 100;
           break;
-        case OPS.setLeading:
+        case 'setLeading':
           state.leading = args[0];
           break;
-        case OPS.setTextRise:
+        case 'setTextRise':
           state.rise = args[0];
           break;
-        case OPS.constructPath:
+        case 'constructPath':
           // A path that only clips draws nothing.
           if (args[0] === OPS.endPath || !args[2]) break;
           artwork.addPath(args[1][0]?.length ?? 0, args[2], state.toPage);
           isFrameEmpty = false;
           break;
-        case OPS.shadingFill:
+        case 'shadingFill':
           isFrameEmpty = false;
           break;
-        case OPS.transform:
+        case 'transform':
           state.toPage = multiply(state.toPage, args);
           isFrameEmpty = true;
           break;
-        case OPS.save:
-        case OPS.paintFormXObjectBegin:
+        case 'save':
+        case 'paintFormXObjectBegin':
           saved.push({ ...state });
           if (args?.[0]) state.toPage = multiply(state.toPage, args[0]);
           break;
-        case OPS.restore:
-        case OPS.paintFormXObjectEnd:
+        case 'restore':
+        case 'paintFormXObjectEnd':
           if (isFrameEmpty) artwork.addPicture(state.toPage);
           isFrameEmpty = false;
           state = saved.pop() ?? state;
           break;
-        case OPS.beginAnnotation:
+        case 'beginAnnotation':
           state = { ...start, toPage: multiply(multiply(start.toPage, args[2]), args[3]) };
           break;
-        case OPS.beginMarkedContent:
-        case OPS.beginMarkedContentProps:
+        case 'beginMarkedContent':
+        case 'beginMarkedContentProps':
           inArtifact.push(
             inArtifact[inArtifact.length - 1] || (args[0]?.name ?? args[0]) === 'Artifact',
           );
           break;
-        case OPS.endMarkedContent:
+        case 'endMarkedContent':
           inArtifact.pop();
           break;
       }

@@ -18,14 +18,18 @@ export type Table = Cell[][];
 
 const MOST_CELL_LINES = 14;
 
-function linesOf(piece: Piece): Line[] {
-  return Array.isArray(piece) ? piece.flat().flatMap(linesOf) : [piece];
+function linesOf(pieces: Piece[], lines: Line[] = []): Line[] {
+  for (const piece of pieces) {
+    if (Array.isArray(piece)) for (const side of piece) linesOf(side, lines);
+    else lines.push(piece);
+  }
+  return lines;
 }
 
 /** A cell that spans several rows is repeated in each. Null for a line, and for columns of text. */
 function rowsOf(piece: Piece): Filled<Cell[]> | null {
   if (!Array.isArray(piece)) return null;
-  const cells = piece.map((side) => side.flatMap(linesOf));
+  const cells = piece.map((side) => linesOf(side));
   const spanning = cells.slice(0, -1);
   const spanned = (piece[piece.length - 1] ?? []).map(rowsOf);
   if (spanned.length > 1 && !spanned.includes(null) && spanning.flat().length <= 3)
@@ -90,9 +94,9 @@ function isTable(rows: Table): boolean {
 /** What is not a row of a table is a whole table, columns of text, or one line with wide gaps. */
 function unfold(piece: Piece): (Line | Table)[] {
   if (!Array.isArray(piece)) return [piece];
-  const rows = rowsAcross(piece.map((side) => side.flatMap(linesOf)));
+  const rows = rowsAcross(piece.map((side) => linesOf(side)));
   if (isTable(rows)) return [rows];
-  const lines = linesOf(piece) as Filled<Line>;
+  const lines = linesOf([piece]) as Filled<Line>;
   return lines.every((line) => areLevel(line, lines[0]))
     ? [asOneLine(lines)]
     : piece.flatMap(findTables);

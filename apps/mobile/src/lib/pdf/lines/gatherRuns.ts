@@ -5,7 +5,7 @@ import { IS_LIST_MARKER } from './listMarkers';
 import { isTallSign } from './tallSigns';
 
 /** Its baseline and size are those of its main text. */
-export interface Gathering extends Box {
+interface Gathering extends Box {
   runs: Filled<Run>;
   /** Its place in the order of drawing. */
   turn: number;

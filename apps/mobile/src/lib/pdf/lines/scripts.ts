@@ -1,7 +1,7 @@
 // Keeps raised and lowered characters apart from the rest: 10⁹ is not 109.
 import type { Run } from '../geometry';
 
-export type Script = 'raised' | 'lowered';
+type Script = 'raised' | 'lowered';
 
 const FORMS = {
   raised: [

@@ -6,7 +6,7 @@ import { lastOf, stretchesOf } from '../lists';
 import type { LineJoiner } from './lineJoiner';
 import { paragraphsOf, startsInLowerCase, type LinePitch, type Paragraph } from './paragraphs';
 
-export type Block = Paragraph | Table;
+type Block = Paragraph | Table;
 
 const CAPTION =
   /^(?:Fig(?:ure|ura|\.)|Tab(?:le|leau|elle|la|\.)|Abb(?:ildung|\.)|[图図表]) ?[\dA-Z][\d.]*/i;
