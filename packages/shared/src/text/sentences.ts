@@ -18,7 +18,7 @@ const CASED_END = /[\p{Lu}\p{Ll}]\.$/u;
 const LIST_NUMBER = /^[\s#]*\d{1,3}(?:\.\d{1,3})*\.$/;
 const GERMAN_ORDINAL = /(?:^|\s)(?:[aiAI]m|vom|zum|de[rsmn]|das|bis) \d{1,2}\.$/;
 const LOWER_CASE_NEXT = /^[^\S\n]*\p{Ll}+(?![\p{L}\p{N}])/u;
-const OWN_LINE = /^[^\S\n]*(?:#{1,6} |\||```|\$\$)/;
+const OWN_LINE = /^[^\S\n]*(?:#{1,6} |\||```|\$\$)| \| /;
 const NEW_BLOCK = /^[^\S\n]*(?:\n|$|[-*+•▪◦–>] |\d{1,3}[.)] )/;
 
 function endsLine(line: string, next: string): boolean {
@@ -66,7 +66,7 @@ export function* sentencesOf(text: string): Generator<TextRange> {
   let lineStart = 0;
   for (const { 0: mark, index } of text.matchAll(CANDIDATE)) {
     const end = index + mark.length;
-    const line = text.slice(lineStart, end);
+    const line = text.slice(Math.max(lineStart, end - LONGEST_CHARS), end);
     const next = text.slice(end, end + 32);
     if (mark === '\n') lineStart = end;
     if (mark === '\n' ? endsLine(line, next) : endsSentence(line, mark, next)) {

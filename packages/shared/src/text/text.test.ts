@@ -47,6 +47,11 @@ describe('sentencesOf', () => {
     ]);
   });
 
+  it('keeps the long rows of a table apart', () => {
+    const row = 'Paracetamol | 500 mg every six hours | at most 4 g a day';
+    expect(sentences(`${row}\n${row}`)).toEqual([row, row]);
+  });
+
   it('loses and repeats nothing, whatever the text', () => {
     const property = fc.property(messyText, (text) => {
       expect(sentences(text).join('').replace(/\s/g, '')).toBe(text.replace(/\s/g, ''));

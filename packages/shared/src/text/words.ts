@@ -1,20 +1,37 @@
 // The one word counter of the product.
+import { CHARACTER, kindOf } from './characters';
 
-const CHINESE_JAPANESE = '\\p{sc=Han}\\p{sc=Hiragana}\\p{sc=Katakana}ー';
-const OTHER_UNSPACED = '\\p{sc=Thai}\\p{sc=Lao}\\p{sc=Khmer}\\p{sc=Myanmar}\\p{sc=Tibetan}';
+const { space, ideograph, unspaced, letter } = CHARACTER;
 
-// A Thai word averages about six characters; the related scripts borrow that figure.
-const WORD = new RegExp(
-  `[${CHINESE_JAPANESE}]|[${OTHER_UNSPACED}]{1,6}\\p{M}*|` +
-    `[\\p{L}\\p{N}][^\\s${CHINESE_JAPANESE}${OTHER_UNSPACED}]*`,
-  'gu',
-);
+/** About the average Thai word; the related scripts borrow that figure. */
+const UNSPACED_WORD_CHARS = 6;
+const MARK = /\p{M}/u;
 
+/** Counts up to `most` words, and says where the last of them ends. */
 function scanWords(text: string, most: number): { words: number; end: number } {
   let words = 0;
-  WORD.lastIndex = 0;
-  while (words < most && WORD.test(text)) words += 1;
-  return { words, end: words < most ? text.length : WORD.lastIndex };
+  let end = 0;
+  let wordKind: number = space;
+  let wordStart = 0;
+  for (let at = 0, next = 0; at < text.length; at = next) {
+    const codePoint = text.codePointAt(at) ?? 0;
+    const kind = kindOf(codePoint);
+    next = at + (codePoint > 0xffff ? 2 : 1);
+    const continues =
+      kind === unspaced
+        ? wordKind === unspaced &&
+          (at - wordStart < UNSPACED_WORD_CHARS || MARK.test(text.charAt(at)))
+        : wordKind === letter && kind !== space && kind !== ideograph;
+    if (!continues) {
+      wordKind = kind;
+      wordStart = at;
+      if (kind !== letter && kind !== ideograph && kind !== unspaced) continue;
+      if (words >= most) break;
+      words += 1;
+    }
+    end = next;
+  }
+  return { words, end: words < most ? text.length : end };
 }
 
 /**

@@ -6,25 +6,33 @@ import { useSectionText } from '../../features/import/draft';
 import type { Draft } from '../../features/import/draftSql';
 import type { DraftEditor } from '../../features/import/useDraftEditor';
 import { counted } from '../../lib/wording';
+import { Banner } from '../Banner';
 import { Input } from '../Field';
 import { IconButton } from '../IconButton';
 import { Column, layout, Row } from '../Stacks';
 import { Typography } from '../Typography';
 
+const UNREADABLE = '\ufffd';
+
 function SectionInput({ id, editor }: { id: string; editor: DraftEditor }): ReactElement {
   const stored = useSectionText(id);
   const text = editor.typedIn(id) ?? stored;
   return (
-    <Input
-      aria-label="Text"
-      placeholder={text === undefined ? undefined : 'Paste or type the text here'}
-      multiline
-      autoCorrect={false}
-      editable={text !== undefined}
-      value={text ?? ''}
-      onChangeText={(typed) => editor.setText(id, typed)}
-      style={styles.input}
-    />
+    <>
+      {text?.includes(UNREADABLE) && (
+        <Banner kind="warning" message={`Signs that could not be read show as ${UNREADABLE}`} />
+      )}
+      <Input
+        aria-label="Text"
+        placeholder={text === undefined ? undefined : 'Paste or type the text here'}
+        multiline
+        autoCorrect={false}
+        editable={text !== undefined}
+        value={text ?? ''}
+        onChangeText={(typed) => editor.setText(id, typed)}
+        style={styles.input}
+      />
+    </>
   );
 }
 

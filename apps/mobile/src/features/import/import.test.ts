@@ -25,6 +25,7 @@ describe('a text file', () => {
     ['Windows line ends', Buffer.from(text.replaceAll('\n', '\r\n'))],
     ['old Mac line ends', Buffer.from(text.replaceAll('\n', '\r'))],
     ['decomposed accents', Buffer.from(text.normalize('NFD'))],
+    ['terminal colours', Buffer.from(`\x1b[1;32m${text}\x1b[0m`)],
     ['a stray NUL', Buffer.from(text.replace(' ', '\0 '))],
   ])('reads the same with %s', (_, bytes) => {
     expect(readTextFile({ name: 'Notes.MD', bytes })).toMatchObject({ text, isMarkdown: true });

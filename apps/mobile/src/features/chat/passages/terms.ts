@@ -1,34 +1,19 @@
 // Turns text in any script into the terms that a question and a passage are compared by.
+import { CHARACTER, kindOf } from '@gistling/shared';
 
-const IDEOGRAPHIC = '\\p{sc=Han}\\p{sc=Hiragana}\\p{sc=Katakana}ー';
-const UNSPACED_ALPHABETS = '\\p{sc=Thai}\\p{sc=Lao}\\p{sc=Khmer}\\p{sc=Myanmar}\\p{sc=Tibetan}';
-const IS_IDEOGRAPHIC = new RegExp(`[${IDEOGRAPHIC}]`, 'u');
-const IS_UNSPACED = new RegExp(`[${IDEOGRAPHIC}${UNSPACED_ALPHABETS}]`, 'u');
-const IS_WORD_CHARACTER = /[\p{L}\p{N}\p{M}\u00ad]/u;
+const { space, ideograph, unspaced, letter, mark, other } = CHARACTER;
 
-// The kinds of character.
-const SPACED = 1;
-const IDEOGRAPH = 2;
-const UNSPACED_LETTER = 3;
-const SEPARATOR = 4;
-
-/** Filled as characters are met: a look-up is far quicker than a Unicode property test. */
-const knownKinds = new Uint8Array(0x20000);
-
-function kindOf(codePoint: number): number {
-  const known = knownKinds[codePoint];
-  if (known) return known;
-  const character = String.fromCodePoint(codePoint);
-  let kind = SPACED;
-  if (!IS_WORD_CHARACTER.test(character)) kind = SEPARATOR;
-  else if (IS_IDEOGRAPHIC.test(character)) kind = IDEOGRAPH;
-  else if (IS_UNSPACED.test(character)) kind = UNSPACED_LETTER;
-  knownKinds[codePoint] = kind;
-  return kind;
+/** In a term, a mark is part of its word and punctuation parts words as a space does. */
+function runKindOf(codePoint: number): number {
+  const kind = kindOf(codePoint);
+  if (kind === mark) return letter;
+  return kind === other ? space : kind;
 }
 
-export const isUnspaced = (term: string): boolean => IS_UNSPACED.test(term);
-export const isIdeographic = (term: string): boolean => IS_IDEOGRAPHIC.test(term);
+const kindOfTerm = (term: string): number => kindOf(term.codePointAt(0) ?? 0);
+export const isIdeographic = (term: string): boolean => kindOfTerm(term) === ideograph;
+export const isUnspaced = (term: string): boolean =>
+  isIdeographic(term) || kindOfTerm(term) === unspaced;
 
 /** The overlapping pieces of that size; a shorter run is its own piece. */
 export function gramsOf(run: string, size: number): string[] {
@@ -44,13 +29,13 @@ export function gramsOf(run: string, size: number): string[] {
  */
 export function forEachToken(text: string, visit: (token: string) => void): void {
   let runStart = 0;
-  let runKind = SEPARATOR;
+  let runKind: number = space;
   for (let at = 0; at <= text.length;) {
     const codePoint = at < text.length ? text.codePointAt(at)! : 0;
-    const kind = kindOf(codePoint);
+    const kind = runKindOf(codePoint);
     if (kind !== runKind) {
-      if (runKind === UNSPACED_LETTER) gramsOf(text.slice(runStart, at), 3).forEach(visit);
-      else if (runKind !== SEPARATOR) visit(text.slice(runStart, at));
+      if (runKind === unspaced) gramsOf(text.slice(runStart, at), 3).forEach(visit);
+      else if (runKind !== space) visit(text.slice(runStart, at));
       runStart = at;
       runKind = kind;
     }
