@@ -16,7 +16,7 @@ import {
   SUMMARY_LENGTHS,
   summaryWordLimit,
   wordsInChunks,
-  type GeneratedQuestion,
+  type SourcedQuestion,
   type ResultOf,
   type TextRange,
 } from '@gistling/shared';
@@ -31,7 +31,7 @@ const sum = (values: number[]) => values.reduce((total, value) => total + value,
 const percent = (part: number, whole: number) => `${Math.round((100 * part) / (whole || 1))}%`;
 
 /** The chance of being right by picking the longest option, and guessing among equals. */
-function scoreOfLongest({ options, correctIndex }: GeneratedQuestion) {
+function scoreOfLongest({ options, correctIndex }: SourcedQuestion) {
   const longest = options.filter(({ length }) => options.every((other) => other.length <= length));
   return longest.includes(options[correctIndex]) ? 1 / longest.length : 0;
 }

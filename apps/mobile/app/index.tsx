@@ -1,1 +1,1 @@
-export { HomeScreen as default } from '../src/components/library/HomeScreen';
+export { OpeningScreen as default } from '../src/components/library/OpeningScreen';

@@ -7,7 +7,7 @@ import { Column } from './Stacks';
 import { Typography } from './Typography';
 
 /** A themed text input without a visible label; give it an `aria-label`. */
-export function Input({ style, onBlur, ...rest }: TextInputProps): ReactElement {
+export function TextBox({ style, onBlur, ...rest }: TextInputProps): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
   const [focused, setFocused] = useState(false);
@@ -45,7 +45,7 @@ export function Field({ label, error, style, ...rest }: FieldProps): ReactElemen
       <Typography variant="label" tone="secondary">
         {label}
       </Typography>
-      <Input aria-label={label} style={[Boolean(error) && styles.wrong, style]} {...rest} />
+      <TextBox aria-label={label} style={[Boolean(error) && styles.wrong, style]} {...rest} />
       {error ? (
         <Typography role="alert" variant="label" tone="rose">
           {error}

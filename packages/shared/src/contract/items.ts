@@ -28,10 +28,10 @@ export const questionSchema = z.object({
   explanation: plainText,
   source: rangeSchema,
 });
-export type GeneratedQuestion = z.infer<typeof questionSchema>;
+export type SourcedQuestion = z.infer<typeof questionSchema>;
 
 export const cardSchema = z.object({ front: plainText, back: plainText, source: rangeSchema });
-export type GeneratedCard = z.infer<typeof cardSchema>;
+export type SourcedCard = z.infer<typeof cardSchema>;
 
 /** `unsourced`: the model answered but named no sentence that was sent. */
 export const GROUNDINGS = ['sourced', 'not-covered', 'unsourced'] as const;

@@ -7,7 +7,7 @@ import { StyleSheet } from 'react-native';
 import type { Card, Deck } from '../../features/cards/cardsSql';
 import { deckSlot, exportDeck, generateCards } from '../../features/cards/deck';
 import { cardsIn, dueCutoff, pileOf, PILES, WAITING_PILES } from '../../features/cards/revision';
-import { startSession } from '../../features/cards/session';
+import { openSession } from '../../features/cards/session';
 import { useOpenDocument } from '../../features/documents/documents';
 import { useCommand } from '../../features/runtime/hooks';
 import { useToday } from '../../features/settings/useToday';
@@ -36,7 +36,7 @@ export function DeckOverview({
   onEdit,
 }: DeckOverviewProps): ReactElement {
   const document = useOpenDocument();
-  const start = useCommand(startSession);
+  const start = useCommand(openSession);
   const generate = useCommand(generateCards);
   const share = useCommand(exportDeck);
   const cutoff = dueCutoff(useToday());

@@ -3,7 +3,7 @@ import PartyPopper from 'lucide-react-native/icons/party-popper';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import type { Deck } from '../../features/cards/cardsSql';
-import { closeSession, startSession, undoMark } from '../../features/cards/session';
+import { closeSession, openSession, undoMark } from '../../features/cards/session';
 import type { Session } from '../../features/cards/sessionSlice';
 import { useOpenDocument } from '../../features/documents/documents';
 import { useCommand } from '../../features/runtime/hooks';
@@ -19,7 +19,7 @@ import { ResetAll } from './ResetAll';
 
 export function SessionEnd({ deck, session }: { deck: Deck; session: Session }): ReactElement {
   const { id } = useOpenDocument();
-  const start = useCommand(startSession);
+  const start = useCommand(openSession);
   const undo = useCommand(undoMark);
   const close = useCommand(closeSession);
   const known = session.marks.filter((mark) => mark.known).length;

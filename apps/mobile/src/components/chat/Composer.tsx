@@ -7,7 +7,7 @@ import { useOnline } from '../../features/runtime/hooks';
 import { counted } from '../../lib/wording';
 import { corner } from '../../theme/tokens';
 import { AllowanceHint } from '../ai/AllowanceHint';
-import { Input } from '../Field';
+import { TextBox } from '../Field';
 import { IconButton } from '../IconButton';
 import { Row } from '../Stacks';
 import { Typography } from '../Typography';
@@ -31,7 +31,7 @@ export function Composer({ answering, onSend, onStop, children }: ComposerProps)
     <>
       <Row style={styles.row}>
         {children}
-        <Input
+        <TextBox
           aria-label="Ask about this document"
           placeholder="Ask a question"
           multiline

@@ -7,7 +7,7 @@ import type { Draft } from '../../features/import/draftSql';
 import type { DraftEditor } from '../../features/import/useDraftEditor';
 import { counted } from '../../lib/wording';
 import { Banner } from '../Banner';
-import { Input } from '../Field';
+import { TextBox } from '../Field';
 import { IconButton } from '../IconButton';
 import { Column, layout, Row } from '../Stacks';
 import { Typography } from '../Typography';
@@ -22,7 +22,7 @@ function SectionInput({ id, editor }: { id: string; editor: DraftEditor }): Reac
       {text?.includes(UNREADABLE) && (
         <Banner kind="warning" message={`Signs that could not be read show as ${UNREADABLE}`} />
       )}
-      <Input
+      <TextBox
         aria-label="Text"
         placeholder={text === undefined ? undefined : 'Paste or type the text here'}
         multiline

@@ -14,7 +14,7 @@ import { useCommand } from '../../features/runtime/hooks';
 import { changeSettings, useSettings } from '../../features/settings/useSettings';
 import { space } from '../../theme/tokens';
 import { Button } from '../Button';
-import { Input } from '../Field';
+import { TextBox } from '../Field';
 import { IconButton } from '../IconButton';
 import { DraftBanner } from '../import/DraftBanner';
 import { Loading } from '../Loading';
@@ -99,7 +99,7 @@ export function LibraryScreen(): ReactElement {
         </Row>
         {Boolean(library?.total) && (
           <Row>
-            <Input
+            <TextBox
               role="searchbox"
               aria-label="Search by title"
               placeholder="Search by title"

@@ -22,7 +22,7 @@ export function useSession(documentId: string): Session | undefined {
   return useStoreValue(({ cardSessions }) => cardSessions[documentId]);
 }
 
-export async function startSession(
+export async function openSession(
   { database, store }: Runtime,
   documentId: string,
   piles: readonly Pile[],
@@ -39,7 +39,7 @@ export async function closeSession({ store }: Runtime, documentId: string): Prom
 /** A first deck opens on its first card. */
 export async function generateAndStart(runtime: Runtime, document: StudyDocument): Promise<void> {
   if ((await generateCards(runtime, document)) === 'done')
-    await startSession(runtime, document.id, WAITING_PILES);
+    await openSession(runtime, document.id, WAITING_PILES);
 }
 
 function marksOf({ store }: Runtime, documentId: string): Mark[] {

@@ -1,4 +1,4 @@
-import type { GeneratedQuestion, QuizSize } from '@gistling/shared';
+import type { SourcedQuestion, QuizSize } from '@gistling/shared';
 import { desc, eq, getTableColumns, sql as raw } from 'drizzle-orm';
 import { randomUUID } from 'expo-crypto';
 import type { Sql } from '../../lib/db/database';
@@ -14,7 +14,7 @@ export interface NewQuiz {
   documentId: string;
   questionCount: QuizSize;
   coveredWords: number;
-  questions: GeneratedQuestion[];
+  questions: SourcedQuestion[];
 }
 
 export async function insertQuiz(sql: Sql, { questions, ...quiz }: NewQuiz): Promise<void> {

@@ -4,6 +4,6 @@ import { PrivacyNotice } from '../privacy/PrivacyNotice';
 import { LibraryScreen } from './LibraryScreen';
 
 /** The Library, once the first-run notice has been answered. */
-export function HomeScreen(): ReactElement {
+export function OpeningScreen(): ReactElement {
   return useSettings().noticeSeen ? <LibraryScreen /> : <PrivacyNotice />;
 }
