@@ -10,7 +10,11 @@ module.exports = {
   name: 'Gistling Dev',
   scheme: 'gistling-dev',
   platforms: [...expo.platforms, 'web'],
-  ios: { ...expo.ios, bundleIdentifier: `${expo.ios.bundleIdentifier}.dev` },
+  ios: {
+    ...expo.ios,
+    bundleIdentifier: `${expo.ios.bundleIdentifier}.dev`,
+    infoPlist: { NSAppTransportSecurity: { NSAllowsLocalNetworking: true } },
+  },
   android: { ...expo.android, package: `${expo.android.package}.dev` },
   web: { name: expo.name, output: 'single', favicon: '../apps/mobile/assets/logo.png' },
 };

@@ -57,6 +57,10 @@ it('iOS explains the camera and photos in our words, and allows no plain http', 
     NSCameraUsageDescription: expect.stringMatching(/^Gistling/),
     NSPhotoLibraryUsageDescription: expect.stringMatching(/^Gistling/),
   });
-  expect(infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false);
+  expect(infoPlist.NSAppTransportSecurity).toEqual({ NSAllowsArbitraryLoads: false });
   expect(expoPlist.EXUpdatesEnabled).toBe(false);
+});
+
+it('iOS has the scene manifest without which iOS 27 does not launch an app', () => {
+  expect(generated.ios.infoPlist).toHaveProperty('UIApplicationSceneManifest');
 });

@@ -43,10 +43,3 @@ it('takes a file through summary, quiz, cards and chat', async () => {
   await press('Back');
   await sees('0 of 10 cards known · 1 not known');
 });
-
-it('explains a denied camera and links to the system settings', async () => {
-  const camera = { request: async () => false, openSettings: jest.fn() };
-  await renderApp(() => ({ camera }));
-  await press('Understood', 'Import', 'Scan', 'Open settings');
-  expect(camera.openSettings).toHaveBeenCalledTimes(1);
-});

@@ -43,7 +43,7 @@ export interface MockRequest {
 const CHARS_PER_TOKEN = 4;
 const CHARS_PER_EVENT = 16;
 
-export const countTokens = (text: string) => Math.ceil(text.length / CHARS_PER_TOKEN);
+const countTokens = (text: string) => Math.ceil(text.length / CHARS_PER_TOKEN);
 
 const isFailure = (reply: MockReply): reply is MockFailure =>
   typeof reply === 'object' && !('text' in reply);

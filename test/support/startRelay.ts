@@ -77,5 +77,3 @@ export async function startRelay(
   const server = await listen(createRelay({ model, ...options }));
   return { ...server, ...relayCaller(server.url) };
 }
-
-export type RunningRelay = Awaited<ReturnType<typeof startRelay>>;

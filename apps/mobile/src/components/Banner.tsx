@@ -9,6 +9,7 @@ import { corner, space, type Hue } from '../theme/tokens';
 import { Glyph } from './Glyph';
 import { Column, Row } from './Stacks';
 import { Typography } from './Typography';
+import { useAnnouncement } from './useAnnouncement';
 
 const KINDS = {
   info: { hue: 'sky', icon: Info },
@@ -27,11 +28,12 @@ export interface BannerProps {
 export function Banner({ kind, message, detail, children }: BannerProps): ReactElement {
   const { hue, icon } = KINDS[kind];
   const palette = usePalette();
+  useAnnouncement(kind === 'info' ? null : message);
   return (
     <Row
       top
       role={kind === 'problem' ? 'alert' : 'status'}
-      aria-live="polite"
+
       style={[styles.banner, { backgroundColor: palette.raised, borderColor: palette[hue].base }]}
     >
       <Glyph icon={icon} tone={hue} />

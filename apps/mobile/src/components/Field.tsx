@@ -1,26 +1,34 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { directionStyle } from '../theme/direction';
 import { themedStyles, usePalette } from '../theme/palette';
 import { corner, space, textStyles } from '../theme/tokens';
 import { Column } from './Stacks';
 import { Typography } from './Typography';
+import { useAnnouncement } from './useAnnouncement';
+
+/** In a sheet, Android shows no keyboard for an input that is focused before the sheet itself is. */
+const FOCUS_AFTER_MS = 200;
 
 /** A themed text input without a visible label; give it an `aria-label`. */
-export function TextBox({ style, onBlur, ...rest }: TextInputProps): ReactElement {
+export function TextBox({ style, autoFocus, ...rest }: TextInputProps): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
   const [focused, setFocused] = useState(false);
+  const input = useRef<TextInput>(null);
+  useEffect(() => {
+    if (!autoFocus) return;
+    const timer = setTimeout(() => input.current?.focus(), FOCUS_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [autoFocus]);
   return (
     <TextInput
+      ref={input}
       placeholderTextColor={palette.muted}
       cursorColor={palette.violet.base}
       maxFontSizeMultiplier={2}
       onFocus={() => setFocused(true)}
-      onBlur={(event) => {
-        setFocused(false);
-        onBlur?.(event);
-      }}
+      onBlur={() => setFocused(false)}
       style={[
         styles.input,
         rest.multiline && styles.multiline,
@@ -40,6 +48,7 @@ interface FieldProps extends TextInputProps {
 
 export function Field({ label, error, style, ...rest }: FieldProps): ReactElement {
   const styles = useStyles();
+  useAnnouncement(error);
   return (
     <Column gap="xs">
       <Typography variant="label" tone="secondary">

@@ -1,16 +1,11 @@
 // The frame of a screen: safe areas, the keyboard, a scrolling body and a dock for its main action.
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
+import { ScrollView, View, type ScrollViewProps, type ViewProps } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '../theme/palette';
 import { readable, space } from '../theme/tokens';
 import { Column, layout } from './Stacks';
-
-interface PartProps {
-  children: ReactNode;
-  style?: StyleProp<ViewStyle>;
-}
 
 export function Page({
   children,
@@ -32,25 +27,20 @@ export function Page({
   );
 }
 
-export function PageBody({ children, style }: PartProps): ReactElement {
+export function PageBody({ style, ...rest }: ScrollViewProps): ReactElement {
   return (
     <ScrollView
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[useStyles().body, style]}
-    >
-      {children}
-    </ScrollView>
+      {...rest}
+    />
   );
 }
 
 /** A strip above or below the body that does not scroll with it. */
-export function Dock({ children, style }: PartProps): ReactElement {
-  return (
-    <Column gap="sm" style={[useStyles().dock, style]}>
-      {children}
-    </Column>
-  );
+export function Dock({ style, ...rest }: ViewProps): ReactElement {
+  return <Column gap="sm" style={[useStyles().dock, style]} {...rest} />;
 }
 
 const useStyles = themedStyles((palette) => ({

@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch } from 'react-redux';
 import { toastHidden, type Toast } from '../features/toast/toastSlice';
@@ -11,6 +11,7 @@ import { corner, space } from '../theme/tokens';
 import { Glyph } from './Glyph';
 import { layout, Row } from './Stacks';
 import { Typography } from './Typography';
+import { useAnnouncement } from './useAnnouncement';
 
 const SHOWN_MS = { done: 2_500, problem: 7_000 };
 
@@ -20,9 +21,9 @@ export function ToastHost({ only }: { only?: Toast['kind'] }): ReactElement | nu
   const dispatch = useDispatch();
   const toast = useStoreValue((state) => state.toast);
 
+  useAnnouncement(only ? null : toast?.message);
   useEffect(() => {
     if (!toast || only) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(() => dispatch(toastHidden()), SHOWN_MS[toast.kind]);
     return () => clearTimeout(timer);
   }, [dispatch, only, toast]);

@@ -3,6 +3,7 @@ import { MAX_FILE_BYTES } from '@gistling/shared';
 import { getDocumentAsync } from 'expo-document-picker';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   type ImagePickerAsset,
@@ -10,6 +11,7 @@ import {
 import { Problem } from './Problem';
 import type { FileStore } from './services';
 
+export const CAMERA_DENIED = new Problem('Camera access is off');
 export const TOO_LARGE = 'This file is over 20 MB. Choose a smaller one.';
 
 /** Enough for small print on an A4 page, at a few hundred kilobytes. */
@@ -33,15 +35,26 @@ export async function pickFile(files: FileStore, type: string[]): Promise<Picked
   }
 }
 
+/** Before Android 10 the camera asks for storage too, which can be refused on its own. */
+function explainRefusal(error: { code?: string }): never {
+  throw error.code === 'ERR_USER_REJECTED_PERMISSIONS' ? CAMERA_DENIED : error;
+}
+
 export async function pickPictures(from: 'camera' | 'photos', most: number): Promise<Picture[]> {
   const { assets } = await (from === 'camera'
-    ? launchCameraAsync()
+    ? launchCameraAsync().catch(explainRefusal)
     : launchImageLibraryAsync({
         allowsMultipleSelection: most > 1,
         selectionLimit: most,
         orderedSelection: true,
       }));
   return assets ?? [];
+}
+
+/** Android may close the app behind the camera. The photo then waits for the next start. */
+export async function picturesLeftWaiting(): Promise<Picture[]> {
+  const result = await getPendingResultAsync();
+  return (result && 'assets' in result && result.assets) || [];
 }
 
 /** Upright, shrunk and encoded afresh from its pixels, so that no EXIF or GPS data is left. */

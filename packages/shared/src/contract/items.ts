@@ -31,11 +31,9 @@ export const questionSchema = z.object({
 export type SourcedQuestion = z.infer<typeof questionSchema>;
 
 export const cardSchema = z.object({ front: plainText, back: plainText, source: rangeSchema });
-export type SourcedCard = z.infer<typeof cardSchema>;
 
 /** `unsourced`: the model answered but named no sentence that was sent. */
 export const GROUNDINGS = ['sourced', 'not-covered', 'unsourced'] as const;
-export type Grounding = (typeof GROUNDINGS)[number];
 
 /** A list from which invalid items are dropped, so that one of them cannot spoil the rest. */
 export function validItems<Item>(item: z.ZodType<Item>): z.ZodType<Item[]> {

@@ -45,6 +45,7 @@ export function Conversation({ messages, canRetry, onRetry }: ConversationProps)
     <FlashList
       ref={list}
       tabIndex={0}
+      scrollsChildToFocus={false}
       data={messages}
       keyExtractor={({ id }) => id}
       getItemType={({ role }) => role}

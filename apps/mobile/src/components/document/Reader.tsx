@@ -48,6 +48,8 @@ export function Reader({ passage, visit }: ReaderProps): ReactElement {
     <FlashList
       ref={list}
       tabIndex={0}
+      // Android would jump to a paragraph that is tapped, since selectable text takes focus.
+      scrollsChildToFocus={false}
       data={blocks}
       onLoad={() => setLoaded(true)}
       keyExtractor={({ start }) => String(start)}

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { CAMERA_DENIED } from '../../features/import/tray';
 import type { LocalImport } from '../../features/import/useLocalImport';
 import { useCommand } from '../../features/runtime/hooks';
 import type { Runtime } from '../../features/runtime/runtime';
+import { CAMERA_DENIED } from '../../lib/pickers';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { Sheet } from '../Sheet';

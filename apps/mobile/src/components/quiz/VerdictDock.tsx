@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import type { Question } from '../../features/quiz/quizSql';
@@ -8,6 +9,7 @@ import { Button } from '../Button';
 import { IconBadge } from '../IconBadge';
 import { Row } from '../Stacks';
 import { Typography } from '../Typography';
+import { useAnnouncement } from '../useAnnouncement';
 import { VERDICTS } from './OptionTile';
 
 interface VerdictDockProps {
@@ -21,13 +23,15 @@ interface VerdictDockProps {
 export function VerdictDock({ question, right, last, onNext }: VerdictDockProps): ReactElement {
   const styles = useStyles();
   const { hue, icon } = VERDICTS[right ? 'right' : 'wrong'];
+  const verdict = right ? 'Right' : 'Wrong';
+  useAnnouncement(useIsFocused() ? verdict : null);
   return (
     <View style={[styles.dock, { borderColor: usePalette()[hue].base }]}>
       <ScrollView contentContainerStyle={styles.content}>
-        <Row role="status" aria-live="polite">
+        <Row role="status">
           <IconBadge icon={icon} hue={hue} size={28} />
           <Typography variant="heading" tone={hue}>
-            {right ? 'Right' : 'Wrong'}
+            {verdict}
           </Typography>
         </Row>
         {!right && (

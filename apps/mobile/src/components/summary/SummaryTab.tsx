@@ -55,7 +55,7 @@ export function SummaryTab(): ReactElement {
         <Selector label="Summary length" options={OPTIONS} value={length} onChange={setChosen} />
       </Dock>
       {summary ? (
-        <PageBody key={summary.id} style={styles.body}>
+        <PageBody key={summary.id} scrollsChildToFocus={false} style={styles.body}>
           <SummaryView summary={summary} />
           <ActionControl {...action} label="Regenerate" icon={RefreshCw} look="tinted" />
         </PageBody>

@@ -1,15 +1,20 @@
 // The tray of photographed pages. It is part of the draft, so the pictures outlast a restart.
 import { MAX_PAGES, type Progress } from '@gistling/shared';
 import { randomUUID } from 'expo-crypto';
-import { asCleanJpeg, pickPictures } from '../../lib/pickers';
+import {
+  asCleanJpeg,
+  CAMERA_DENIED,
+  pickPictures,
+  picturesLeftWaiting,
+  type Picture,
+} from '../../lib/pickers';
 import { Problem } from '../../lib/Problem';
 import { folderOf } from '../documents/originals';
 import type { Runtime } from '../runtime/runtime';
-import { beginDraft, discardDraft } from './draft';
-import { updateDraft, type Draft } from './draftSql';
+import { beginDraft, discardDraft, isInTray } from './draft';
+import { readDraft, updateDraft, type Draft } from './draftSql';
 import { recognitionSlot } from './recognition';
 
-export const CAMERA_DENIED = new Problem('Camera access is off');
 const TOO_MANY = new Problem(`A document can have at most ${MAX_PAGES} pages.`);
 
 interface Adding {
@@ -19,6 +24,14 @@ interface Adding {
   /** The path of the picture that the new one replaces. */
   retake?: string;
 }
+
+interface Watch {
+  signal: AbortSignal;
+  onProgress: (pictures: Progress) => void;
+}
+
+const roomFor = ({ tray, retake }: Adding): number =>
+  retake ? 1 : MAX_PAGES - (tray?.picturePaths.length ?? 0);
 
 async function changePictures(
   runtime: Runtime,
@@ -31,24 +44,19 @@ async function changePictures(
   runtime.gate.dismiss(recognitionSlot(id));
 }
 
-/** Opens the camera or the photo library and puts what was chosen in the tray. False if nothing was. */
-export async function addPictures(
+async function keepPictures(
   runtime: Runtime,
+  pictures: Picture[],
   { source, tray, retake }: Adding,
-  { signal, onProgress }: { signal: AbortSignal; onProgress: (pictures: Progress) => void },
-): Promise<boolean> {
-  const { camera, files } = runtime;
-  const room = retake ? 1 : MAX_PAGES - (tray?.picturePaths.length ?? 0);
-  if (room === 0) throw TOO_MANY;
-  if (source === 'scan' && !(await camera.request())) throw CAMERA_DENIED;
-
-  const pictures = await pickPictures(source === 'scan' ? 'camera' : 'photos', room);
+  watch?: Watch,
+): Promise<void> {
+  const { files } = runtime;
   const id = tray?.id ?? randomUUID();
   try {
-    if (pictures.length > room) throw TOO_MANY;
+    if (pictures.length > roomFor({ source, tray, retake })) throw TOO_MANY;
     for (const [done, picture] of pictures.entries()) {
-      if (signal.aborted) break;
-      onProgress({ done, total: pictures.length });
+      if (watch?.signal.aborted) break;
+      watch?.onProgress({ done, total: pictures.length });
       const bytes = await asCleanJpeg(files, picture);
       const path = `${folderOf(id)}/${randomUUID()}.jpg`;
       if (!tray && done === 0) {
@@ -67,7 +75,27 @@ export async function addPictures(
   } finally {
     await files.clearTemporary();
   }
+}
+
+/** Opens the camera or the photo library and puts what was chosen in the tray. False if nothing was. */
+export async function addPictures(
+  runtime: Runtime,
+  adding: Adding,
+  watch: Watch,
+): Promise<boolean> {
+  const scanning = adding.source === 'scan';
+  if (scanning && !(await runtime.camera.request())) throw CAMERA_DENIED;
+  const pictures = await pickPictures(scanning ? 'camera' : 'photos', roomFor(adding));
+  await keepPictures(runtime, pictures, adding, watch);
   return pictures.length > 0;
+}
+
+/** At start: puts a photo that the last run never received into the tray. */
+export async function keepWaitingPictures(runtime: Runtime): Promise<void> {
+  const pictures = await picturesLeftWaiting();
+  if (pictures.length === 0) return;
+  const tray = (await runtime.database.read(readDraft)) ?? undefined;
+  if (!tray || isInTray(tray)) await keepPictures(runtime, pictures, { source: 'scan', tray });
 }
 
 export async function removePicture(runtime: Runtime, tray: Draft, path: string): Promise<void> {

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { removeOrphanedFiles } from '../documents/originals';
+import { keepWaitingPictures } from '../import/tray';
 import { syncPremium } from '../premium/premium';
 import { useRuntime } from './runtime';
 
@@ -11,7 +12,7 @@ const quietly = (chore: Promise<void>): void => void chore.catch(() => undefined
 export function useHousekeeping(): void {
   const runtime = useRuntime();
   useEffect(() => {
-    quietly(removeOrphanedFiles(runtime));
+    quietly(keepWaitingPictures(runtime).finally(() => removeOrphanedFiles(runtime)));
     quietly(syncPremium(runtime));
     const returning = AppState.addEventListener('change', (state) => {
       if (state === 'active') quietly(syncPremium(runtime));
