@@ -16,7 +16,7 @@ it('a full disk is named, and loses neither saved work nor the draft nor an acti
   await importTextFile(runtime, { name: 'draft.txt', bytes: Buffer.from('My draft') });
   const draft = await runtime.database.read(readDraft);
   phone.query('PRAGMA max_page_count = 1');
-  const much = 'Far too much to fit. '.repeat(1_000);
+  const much = 'Far too much to fit. '.repeat(2_000);
   const messageOf = (work) =>
     work.then(
       () => 'it worked',
@@ -28,10 +28,10 @@ it('a full disk is named, and loses neither saved work nor the draft nor an acti
     answers((body) => ({ sections: [{ ...CANNED.summary(body).sections[0], body: much }] })),
   );
   expect(await generateSummary(runtime, document, 'short')).toBe('failed');
-  const edits = { sections: { [draft.sections[0].id]: { text: much, wordCount: 5_000 } } };
+  const edits = { sections: { [draft.sections[0].id]: { text: much, wordCount: 10_000 } } };
   expect(await messageOf(saveDraft(runtime, draft.id, edits))).toMatch('storage is full');
   const bytes = await makePdf(
-    [...'abcdefgh'].map((letter) => `Page ${letter.repeat(5)} is long. `.repeat(100)),
+    [...'abcdefghijklmnopqrst'].map((letter) => `Page ${letter.repeat(5)} is long. `.repeat(100)),
   );
   expect(await messageOf(importPdf(runtime, { name: 'a.pdf', bytes }))).toMatch('storage is full');
 

@@ -78,3 +78,11 @@ test('cards can be edited, added, deleted and exported for Anki', async ({ page,
   ]);
   expect(lines.at(-1)).toBe('Mine\ttwo<br>lines');
 });
+
+test('a double tap on Known does not mark the next card too', async ({ page, learner }) => {
+  await page.clock.pauseAt(Date.now() + 3_600_000);
+  await learner.button('Known').dblclick({ delay: 50 });
+  await page.clock.resume();
+  await learner.tap('All cards');
+  await expect(page.getByLabel('New: 9')).toBeVisible();
+});

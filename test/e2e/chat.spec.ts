@@ -127,3 +127,22 @@ test('a chat of 1,000 messages opens at its end, draws a few and sends the last 
     [995, 996, 997, 998, 999, 1000].map((n) => `Message ${n}`),
   );
 });
+
+test('an unsent question waits, and a card from a follow-up stands alone', async ({
+  learner,
+  relay,
+}) => {
+  relay.script('chat', canned, canned);
+  await learner.startWithDocument();
+  await learner.openTab('Chat');
+  await learner.ask('Do cacti breathe at night?');
+  await learner.sees('9 of 10');
+  await learner.field('Ask about this document').fill('And why?');
+  await learner.tap('Back');
+  await learner.open('How a leaf');
+  await learner.openTab('Chat');
+  await learner.tap('Send');
+  await learner.button('Make a card').nth(1).click();
+  await learner.openTab('Cards');
+  await learner.sees('Do cacti breathe at night? And why?');
+});

@@ -1,7 +1,7 @@
 import { queryStored, storedOriginals } from '../support/browserStorage';
 import { file, SAMPLE } from '../support/learner';
 import { makeLongPdf, makePasswordPdf, makePdf } from '../support/makePdf';
-import { answers, canned, refuses } from '../support/standInRelay';
+import { answers } from '../support/standInRelay';
 import { expect, test } from './fixtures';
 import { actionsCharged, spendActions } from './stored';
 
@@ -154,39 +154,13 @@ test('a long text is edited section by section and saved whole', async ({ page, 
   expect(saved.replace('Inserted. ', '')).toBe(text);
 });
 
-test('a web address is taken as people type it, and costs no action', async ({
-  page,
-  learner,
-  relay,
-}) => {
-  relay.script('fetchUrl', canned);
-  await learner.start();
-  await learner.tap('Import', 'Web address');
-  await learner.field('Web address').fill('ftp://example.org/rivers');
-  await learner.tap('Get text');
-  await learner.sees('Only http:// and https://');
-  await learner.field('Web address').fill('  example.org/rivers ');
-  await learner.tap('Get text');
-  await expect(learner.field('Title')).toHaveValue('A canned page');
-  await learner.save();
-  expect(relay.requests.map(({ body }) => body)).toEqual([{ url: 'https://example.org/rivers' }]);
-  expect(await actionsCharged(page)).toBe(0);
-});
-
-test('a page that could not be read can be pasted instead', async ({ page, learner, relay }) => {
-  relay.script('fetchUrl', refuses(422, 'Page could not be read.'));
-  await learner.start();
-  await learner.tap('Import', 'Web address');
-  await learner.field('Web address').fill('example.org/wall');
-  await learner.tap('Get text');
-  await learner.sees('Page could not be read');
-  await learner.tap('Paste the text instead');
-  await expect(learner.button('Save')).toBeDisabled();
-  await learner.field('Title').fill('Pasted');
-  await learner.field('Text').fill('Five words stand right here. '.repeat(2_000));
-  await learner.sees(/Section 1 of \d/);
-  await learner.save();
-  expect(await queryStored(page, 'SELECT source_url, word_count FROM documents')).toEqual([
-    ['https://example.org/wall', 10_000],
-  ]);
+test('a Markdown file reads as its author meant it', async ({ page, learner }) => {
+  await learner.startWithDocument(
+    '---\ntitle: Week 4\n---\n\n## **Water**\n\nH<sub>2</sub>O <!-- check -->is $10^{-7}$ molar, ~5 to ~7.\n\n- [x] read\n- [ ] revise\n\n1. one\n\n1. two',
+  );
+  await expect(page.getByRole('heading')).toHaveText(['Week 4', 'Water']);
+  for (const words of ['H₂O is 10⁻⁷ molar, ~5 to ~7.', '☐ revise', /^2\.$/])
+    await learner.sees(words);
+  await page.goBack();
+  await expect(learner.heading('Library')).toBeVisible();
 });

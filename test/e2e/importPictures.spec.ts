@@ -98,3 +98,10 @@ test('fifty pages are one action, and a retry sends only what is missing', async
   expect(sentPictures(relay)).toHaveLength(40);
   expect(await actionsCharged(page)).toBe(1);
 });
+
+test('a picture that cannot be opened is named, and the others are kept', async ({ learner }) => {
+  await learner.start();
+  await learner.pick('Image', pictureOfWidth(10), file('broken.jpg', 'no'), pictureOfWidth(20));
+  await learner.sees('Left out of those you chose: page 2.');
+  await expect(learner.heading('2 pages')).toBeVisible();
+});

@@ -4,6 +4,7 @@ import { Pressable, View, type StyleProp, type ViewStyle } from 'react-native';
 import { themedStyles, usePalette } from '../theme/palette';
 import { corner, space, type Hue } from '../theme/tokens';
 import { Glyph } from './Glyph';
+import { singleTap } from './singleTap';
 import { layout } from './Stacks';
 import { Touchable } from './Touchable';
 import { Typography, type Tone } from './Typography';
@@ -34,7 +35,7 @@ export function Button({
   const swatch = usePalette()[hue];
   const tones: Record<typeof look, Tone> = { raised: 'onDeep', tinted: hue, bare: 'text' };
   const tone = disabled ? 'muted' : tones[look];
-  const control = { 'aria-label': label, disabled, onPress: () => onPress() };
+  const control = { 'aria-label': label, disabled };
   const content = (
     <>
       {icon && <Glyph icon={icon} tone={tone} />}
@@ -47,13 +48,13 @@ export function Button({
   if (look !== 'raised') {
     const fill = look === 'tinted' && (disabled ? styles.off : { backgroundColor: swatch.tint });
     return (
-      <Touchable {...control} style={[styles.face, fill, style]}>
+      <Touchable {...control} onPress={onPress} style={[styles.face, fill, style]}>
         {content}
       </Touchable>
     );
   }
   return (
-    <Pressable role="button" {...control} style={[styles.seat, style]}>
+    <Pressable role="button" {...control} onPress={singleTap(onPress)} style={[styles.seat, style]}>
       {({ pressed }) =>
         disabled ? (
           <View style={[styles.face, styles.raised, styles.off, styles.sunk]}>{content}</View>

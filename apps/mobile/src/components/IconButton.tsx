@@ -30,7 +30,7 @@ export function IconButton({
     <Touchable
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[layout.centre, filled && styles.disc, disabled && styles.off]}
     >
       <Glyph icon={icon} size={22} tone={filled ? 'onDeep' : tone} />

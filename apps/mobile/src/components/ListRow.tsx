@@ -34,12 +34,7 @@ export function ListRow({ icon, hue, title, detail, onPress }: ListRowProps): Re
   );
   if (!onPress) return row;
   return (
-    <Touchable
-      aria-label={title}
-      accessibilityHint={detail}
-      onPress={() => onPress()}
-      style={layout.row}
-    >
+    <Touchable aria-label={title} accessibilityHint={detail} onPress={onPress} style={layout.row}>
       {row}
     </Touchable>
   );

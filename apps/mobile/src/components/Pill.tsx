@@ -28,7 +28,7 @@ export function Pill({ label, onPress, icon, hue, hint, disabled }: PillProps): 
       aria-label={label}
       accessibilityHint={hint}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={styles.target}
     >
       <Row style={[styles.pill, { backgroundColor }]}>

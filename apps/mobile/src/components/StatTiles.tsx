@@ -39,6 +39,7 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     flexBasis: 64,
+    alignSelf: 'stretch',
     alignItems: 'center',
     paddingVertical: space.md,
 

@@ -7,16 +7,19 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { TOUCH_TARGET } from '../theme/tokens';
+import { singleTap } from './singleTap';
 
-interface TouchableProps extends Omit<PressableProps, 'style'> {
+interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  onPress: () => unknown;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Anything flat that can be tapped: a button by role, thumb-sized, and dimmed while pressed. */
-export function Touchable({ style, ...rest }: TouchableProps): ReactElement {
+export function Touchable({ style, onPress, ...rest }: TouchableProps): ReactElement {
   return (
     <Pressable
       role="button"
+      onPress={singleTap(onPress)}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
       {...rest}
     />

@@ -1,4 +1,5 @@
 // How the app reads Markdown, for drawing it and for turning it into plain text.
+import { plainFormulas } from '@gistling/shared';
 import { decode } from 'html-entities';
 import { MarkedLexer, MarkedTokenizer, type Token, type Tokens } from 'react-native-marked';
 
@@ -22,6 +23,24 @@ export class StudyTokenizer extends MarkedTokenizer {
   override def(): undefined {
     return undefined;
   }
+}
+
+/** Settles what a phone cannot draw as written: formulas, raised and lowered text, task boxes, comments. */
+export function readableMarkdown(markdown: string): string {
+  if (/^(?:```|~~~)/.test(markdown)) return markdown;
+  return plainFormulas(
+    markdown
+      .replace(/<!--[^<>]*-->/g, '')
+      .replace(
+        /<(su[bp])>([\p{L}\p{N}+−-]{1,20})<\/\1>/gu,
+        (_, tag, small) => `\\(${tag === 'sup' ? '^' : '_'}{${small}}\\)`,
+      )
+      .replace(
+        /^( *[-*+] )\[([ xX])\]/gm,
+        (_, bullet, tick) => bullet + (tick === ' ' ? '☐' : '☑\ufe0e'),
+      )
+      .replace(/^#{1,6} .*/gm, (heading) => heading.replace(/\*\*(.+?)\*\*/g, '$1')),
+  );
 }
 
 function plainOf(tokens: Token[], separator: string): string {

@@ -3,9 +3,10 @@ import { combineSlices, configureStore, type Store } from '@reduxjs/toolkit';
 import { useSelector } from 'react-redux';
 import { progressSlice } from '../features/actions/progressSlice';
 import { sessionSlice } from '../features/cards/sessionSlice';
+import { unsentSlice } from '../features/chat/unsentSlice';
 import { toastSlice } from '../features/toast/toastSlice';
 
-const reducer = combineSlices(progressSlice, sessionSlice, toastSlice);
+const reducer = combineSlices(progressSlice, sessionSlice, unsentSlice, toastSlice);
 
 export type LiveState = ReturnType<typeof reducer>;
 

@@ -1,8 +1,10 @@
 import { CHAT_QUESTION_CHARS } from '@gistling/shared';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Square from 'lucide-react-native/icons/square';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useUnsentText } from '../../features/chat/useUnsentText';
+import { useOpenDocument } from '../../features/documents/documents';
 import { useOnline } from '../../features/runtime/hooks';
 import { counted } from '../../lib/wording';
 import { corner } from '../../theme/tokens';
@@ -25,7 +27,7 @@ interface ComposerProps {
 
 export function Composer({ answering, onSend, onStop, children }: ComposerProps): ReactElement {
   const online = useOnline();
-  const [typed, setTyped] = useState('');
+  const [typed, setTyped] = useUnsentText(useOpenDocument().id);
   const left = CHAT_QUESTION_CHARS - typed.length;
   return (
     <>

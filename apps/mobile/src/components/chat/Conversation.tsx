@@ -1,6 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, type NativeScrollEvent } from 'react-native';
+import { cardFrontFor } from '../../features/chat/chat';
 import type { Message } from '../../features/chat/chatSql';
 import { space } from '../../theme/tokens';
 import { AnswerBubble } from './AnswerBubble';
@@ -53,7 +54,7 @@ export function Conversation({ messages, canRetry, onRetry }: ConversationProps)
         item.role === 'user' ? (
           <QuestionBubble message={item} canRetry={canRetry} onRetry={() => onRetry(item)} />
         ) : (
-          <AnswerBubble message={item} question={messages[index - 1]?.content ?? ''} />
+          <AnswerBubble message={item} question={cardFrontFor(messages, index)} />
         )
       }
       maintainVisibleContentPosition={{ startRenderingFromBottom: true }}

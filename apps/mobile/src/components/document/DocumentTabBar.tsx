@@ -6,6 +6,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import NotepadText from 'lucide-react-native/icons/notepad-text';
 import type { ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
+import { useOpenDocument } from '../../features/documents/documents';
 import { themedStyles } from '../../theme/palette';
 import { corner, readable, space } from '../../theme/tokens';
 import { Glyph } from '../Glyph';
@@ -23,14 +24,18 @@ export const DOCUMENT_TABS = [
 
 export function DocumentTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
+  const { id } = useOpenDocument();
 
-  // A tap on a tab leaves no history, so Back leads to the Library and not through the tabs.
+  // A tap on a tab ends any highlight and leaves no history, so Back leads to the Library.
   function open(index: number): void {
     const history = state.routes
       .slice(index, index + 1)
       .map(({ key }) => ({ type: 'route' as const, key }));
+    const routes = state.routes.map((route) =>
+      route.params && 'start' in route.params ? { ...route, params: { id } } : route,
+    );
     Keyboard.dismiss();
-    navigation.reset({ ...state, index, history });
+    navigation.reset({ ...state, index, history, routes });
   }
 
   return (

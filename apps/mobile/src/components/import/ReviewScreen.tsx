@@ -1,5 +1,6 @@
-import { Redirect, useNavigation } from 'expo-router';
+import { Redirect } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useActionStatus } from '../../features/actions/useActionStatus';
 import { titleFault } from '../../features/documents/title';
 import { isInTray, useDraft } from '../../features/import/draft';
@@ -7,7 +8,9 @@ import type { Draft } from '../../features/import/draftSql';
 import { NO_READABLE_TEXT } from '../../features/import/parts';
 import { recognitionSlot } from '../../features/import/recognition';
 import { useDraftEditor } from '../../features/import/useDraftEditor';
+import { openSavedDocument } from '../../features/navigation/navigation';
 import { namePages } from '../../lib/wording';
+import { space } from '../../theme/tokens';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { Field } from '../Field';
@@ -18,9 +21,6 @@ import { DiscardDraft } from './DiscardDraft';
 import { Leave } from './Leave';
 import { SectionEditor } from './SectionEditor';
 import { UnreadPages } from './UnreadPages';
-import { StyleSheet } from 'react-native';
-import { space } from '../../theme/tokens';
-import { libraryThenDocument } from '../../features/navigation/navigation';
 
 interface ReviewProps {
   draft: Draft;
@@ -29,7 +29,6 @@ interface ReviewProps {
 }
 
 function Review({ draft, saving, onSaving }: ReviewProps): ReactElement {
-  const navigation = useNavigation();
   const editor = useDraftEditor(draft);
   const recognising = useActionStatus(recognitionSlot(draft.id)).running;
   const [checked, setChecked] = useState(false);
@@ -39,7 +38,7 @@ function Review({ draft, saving, onSaving }: ReviewProps): ReactElement {
     setChecked(true);
     if (fault) return;
     onSaving(draft);
-    if (await editor.save()) navigation.dispatch(libraryThenDocument(draft.id));
+    if (await editor.save()) openSavedDocument(draft.id);
     else onSaving(null);
   }
 

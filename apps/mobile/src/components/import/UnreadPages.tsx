@@ -34,7 +34,7 @@ export function UnreadPages({
       <Banner
         kind="warning"
         message={message}
-        detail={`The text there is a picture or garbled. Send ${them} for recognition? No other page leaves your phone.`}
+        detail={`The text there is a picture or garbled. Send ${them} for recognition? Otherwise the saved text will not include ${them}. No other page leaves your phone.`}
       >
         {sections.length > 0 && !running && (
           <Pill label="Not now" onPress={() => setDeclined(true)} />

@@ -1,8 +1,13 @@
-import { router, useNavigation } from 'expo-router';
+import { router } from 'expo-router';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useActionStatus } from '../../features/actions/useActionStatus';
-import { beginPasting, importWebPage, WEB_PAGE_SLOT } from '../../features/import/importWebPage';
+import {
+  abandonWebPage,
+  beginPasting,
+  importWebPage,
+  WEB_PAGE_SLOT,
+} from '../../features/import/importWebPage';
 import { parseWebAddress } from '../../features/import/webAddress';
 import { useCommand } from '../../features/runtime/hooks';
 import { ActionControl } from '../ai/ActionControl';
@@ -12,8 +17,10 @@ import { PageHeader } from '../PageHeader';
 import { Pill } from '../Pill';
 import { Typography } from '../Typography';
 
+const review = (): void => router.replace('/import/review');
+
 export function WebAddressScreen(): ReactElement {
-  const navigation = useNavigation();
+  const abandon = useCommand(abandonWebPage);
   const fetchPage = useCommand(importWebPage);
   const paste = useCommand(beginPasting);
   const { dismiss } = useActionStatus(WEB_PAGE_SLOT);
@@ -21,8 +28,7 @@ export function WebAddressScreen(): ReactElement {
   const [checked, setChecked] = useState(false);
   const { url, fault } = parseWebAddress(typed);
 
-  // A learner who has moved on finds the page as their draft instead.
-  const review = (): void => void (navigation.isFocused() && router.replace('/import/review'));
+  useEffect(() => () => void abandon(), [abandon]);
 
   function submit(): void {
     setChecked(true);

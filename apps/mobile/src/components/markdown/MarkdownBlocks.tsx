@@ -62,5 +62,5 @@ const useStyles = themedStyles((palette) => ({
   grid: { flexDirection: 'column', flexGrow: 1 },
   gridRow: { flexDirection: 'row', borderBottomWidth: 1, borderColor: palette.border },
   gridHead: { backgroundColor: palette.track },
-  cell: { width: 130, flexGrow: 1, padding: space.sm },
+  cell: { width: 104, flexGrow: 1, padding: space.sm },
 }));

@@ -15,6 +15,7 @@ import { Button } from '../Button';
 import { Glyph } from '../Glyph';
 import { Logo } from '../Logo';
 import { Page, PageBody } from '../Page';
+import { PageHeader } from '../PageHeader';
 import { Panel } from '../Panel';
 import { Pill } from '../Pill';
 import { Column, Row } from '../Stacks';
@@ -54,6 +55,7 @@ export function PrivacyNotice({ onAnswered }: { onAnswered?: () => void }): Reac
 
   return (
     <Page backdrop={<WelcomeBackdrop />}>
+      {onAnswered && <PageHeader />}
       <PageBody style={styles.body}>
         <Row gap="md">
           <Logo size={52} />

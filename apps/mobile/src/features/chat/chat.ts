@@ -1,5 +1,11 @@
 // Asking about the open document.
-import { chunkAt, wasSent, type Chunk, type ResultOf } from '@gistling/shared';
+import {
+  CHAT_HISTORY_MESSAGES,
+  chunkAt,
+  wasSent,
+  type Chunk,
+  type ResultOf,
+} from '@gistling/shared';
 import { randomUUID } from 'expo-crypto';
 import { chatMessages } from '../../lib/db/schema';
 import type { ActionOutcome, ActionSlot } from '../actions/action';
@@ -16,6 +22,7 @@ import {
   type Message,
 } from './chatSql';
 import { choosePassages, indexPassages, type PassageIndex } from './passages';
+import { readQuestion } from './passages/question';
 
 interface Asking {
   content: string;
@@ -90,4 +97,18 @@ export async function ask(
 export async function clearChat({ database, gate }: Runtime, documentId: string): Promise<void> {
   await gate.cancel(chatSlot(documentId));
   await database.write((sql) => deleteMessages(sql, documentId));
+}
+
+/** The front for a card made of an answer. "And why?" cannot stand alone, so it brings what it follows. */
+export function cardFrontFor(messages: readonly Message[], answerIndex: number): string {
+  const asked = messages
+    .slice(Math.max(0, answerIndex - CHAT_HISTORY_MESSAGES), answerIndex)
+    .filter(({ role, state }) => role === 'user' && state === 'done');
+  const front: string[] = [];
+  for (const { content } of asked.reverse()) {
+    front.unshift(content);
+    const { namesTopic, overview } = readQuestion(content);
+    if (namesTopic || overview) break;
+  }
+  return front.join(' ');
 }

@@ -14,6 +14,10 @@ it('keeps fenced code whole only where the source was Markdown', () => {
   expect(blocksOf(text, false)).toHaveLength(4);
 });
 
+it('keeps a loose list together so that it counts on', () => {
+  expect(blocksOf('1. a\n\n1. b\n\nEnd')).toEqual(['1. a\n\n1. b', 'End']);
+});
+
 it('lists everything, in rows of bounded length', () => {
   const property = fc.property(messyText, fc.nat(12), fc.boolean(), (piece, times, markdown) => {
     const text = piece.repeat(times);

@@ -42,9 +42,12 @@ export function readingBlocks(source: FormattedText): TextRange[] {
       length < LONGEST_STRUCTURE && isMarkdownAt(source, block)
         ? text.slice(block.start, block.end)
         : '';
-    const insideFence = (markdown.match(/^ *```/gm)?.length ?? 0) % 2 === 1;
-    if (insideFence && end < text.length && end - start < LONGEST_STRUCTURE) continue;
-    if (length <= LONGEST_PROSE || /^(\||```)/m.test(markdown)) blocks.push(block);
+    const insideFence = (markdown.match(/^ *(?:```|~~~)/gm)?.length ?? 0) % 2 === 1;
+    // Markdown counts a list's items itself, so "1.", "1." must stay together to read 1, 2.
+    const insideList = /^\d+[.)] /.test(markdown) && /^\s+1[.)] /.test(text.slice(end, end + 16));
+    if ((insideFence || insideList) && end < text.length && end - start < LONGEST_STRUCTURE)
+      continue;
+    if (length <= LONGEST_PROSE || /^(?:\||```|~~~|\d+[.)] )/m.test(markdown)) blocks.push(block);
     else for (const piece of inPieces(text, block)) blocks.push(piece);
     start = end;
   }

@@ -119,17 +119,13 @@ export function saveDraft({ database }: Runtime, id: string, edits: DraftEdits):
     await applyEdits(sql, id, edits);
     const draft = await readDraft(sql);
     if (draft?.id !== id) return;
-    const { title, sourceType, sourceUrl, originalFilePath, picturePaths } = draft;
+    const { sections, heldPages, blankPages, ...origin } = draft;
     const { text, markdownRanges } = joinSections(await readSections(sql));
     const now = new Date();
     await deleteDraftRow(sql);
     await insertDocument(sql, {
-      id,
-      title: tidyTitle(title),
-      sourceType,
-      sourceUrl,
-      originalFilePath,
-      picturePaths,
+      ...origin,
+      title: tidyTitle(origin.title),
       text,
       markdownRanges,
       wordCount: countWords(text),

@@ -38,6 +38,11 @@ export async function importWebPage(
 
 /** An empty draft, for the text of a page that could not be read. */
 export function beginPasting(runtime: Runtime, url?: string): Promise<void> {
-  runtime.gate.dismiss(WEB_PAGE_SLOT);
   return draftFromPage(runtime, url, { title: '', text: '' });
+}
+
+/** On leaving the screen: a page that arrived later would replace whatever draft came next. */
+export async function abandonWebPage({ gate }: Runtime): Promise<void> {
+  await gate.cancel(WEB_PAGE_SLOT);
+  gate.dismiss(WEB_PAGE_SLOT);
 }

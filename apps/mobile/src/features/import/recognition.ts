@@ -25,7 +25,9 @@ async function pagesOf({ files }: Runtime, draft: Draft): Promise<PageToRead[]> 
       load: () => files.read(path),
     }));
   }
-  const cut = await openPageCutter(await files.read(draft.originalFilePath));
+  const cut = await openPageCutter(await files.read(draft.originalFilePath)).catch(() => {
+    throw new Problem('These pages could not be taken out of the PDF. Try a screenshot of each.');
+  });
   return draft.unreadPages.map((number) => ({
     key: String(number),
     number,
@@ -67,6 +69,7 @@ async function readPages(
   for (const { key, number } of pages)
     if (heldPages[key] !== undefined) texts.set(number, heldPages[key]);
   if ([...texts.values()].some(hasWords)) return texts;
+  await runtime.database.write((sql) => updateDraft(sql, draftId, () => ({ heldPages: {} })));
   const tooLarge = missing().map(({ number }) => number);
   throw new Problem(
     tooLarge.length > 0

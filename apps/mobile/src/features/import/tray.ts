@@ -8,9 +8,11 @@ import {
   picturesLeftWaiting,
   type Picture,
 } from '../../lib/pickers';
-import { Problem } from '../../lib/Problem';
+import { asProblem, Problem } from '../../lib/Problem';
+import { namePages } from '../../lib/wording';
 import { folderOf } from '../documents/originals';
 import type { Runtime } from '../runtime/runtime';
+import { toastShown } from '../toast/toastSlice';
 import { beginDraft, discardDraft, isInTray } from './draft';
 import { readDraft, updateDraft, type Draft } from './draftSql';
 import { recognitionSlot } from './recognition';
@@ -44,37 +46,54 @@ async function changePictures(
   runtime.gate.dismiss(recognitionSlot(id));
 }
 
+async function storePicture(
+  runtime: Runtime,
+  id: string,
+  bytes: Uint8Array,
+  { source, retake }: Adding,
+): Promise<void> {
+  const { database, files } = runtime;
+  const path = `${folderOf(id)}/${randomUUID()}.jpg`;
+  if ((await database.read(readDraft))?.id !== id) {
+    return beginDraft(runtime, { id, sourceType: source, picturePaths: [path] }, [], {
+      path,
+      bytes,
+    });
+  }
+  await files.write(path, bytes);
+  await changePictures(runtime, id, (paths) =>
+    retake ? paths.map((old) => (old === retake ? path : old)) : [...paths, path],
+  );
+  if (retake) await files.remove(retake);
+}
+
+/** A picture that cannot be used is left out and named; the others still reach the tray. */
 async function keepPictures(
   runtime: Runtime,
   pictures: Picture[],
-  { source, tray, retake }: Adding,
+  adding: Adding,
   watch?: Watch,
 ): Promise<void> {
-  const { files } = runtime;
-  const id = tray?.id ?? randomUUID();
+  const id = adding.tray?.id ?? randomUUID();
+  const refused = new Map<number, Problem>();
   try {
-    if (pictures.length > roomFor({ source, tray, retake })) throw TOO_MANY;
+    if (pictures.length > roomFor(adding)) throw TOO_MANY;
     for (const [done, picture] of pictures.entries()) {
-      if (watch?.signal.aborted) break;
       watch?.onProgress({ done, total: pictures.length });
-      const bytes = await asCleanJpeg(files, picture);
-      const path = `${folderOf(id)}/${randomUUID()}.jpg`;
-      if (!tray && done === 0) {
-        await beginDraft(runtime, { id, sourceType: source, picturePaths: [path] }, [], {
-          path,
-          bytes,
-        });
-        continue;
-      }
-      await files.write(path, bytes);
-      await changePictures(runtime, id, (paths) =>
-        retake ? paths.map((old) => (old === retake ? path : old)) : [...paths, path],
-      );
-      if (retake) await files.remove(retake);
+      const cleaned = await asCleanJpeg(runtime.files, picture).catch(asProblem);
+      if (watch?.signal.aborted) return;
+      if (cleaned instanceof Problem) refused.set(done + 1, cleaned);
+      else await storePicture(runtime, id, cleaned, adding);
     }
   } finally {
-    await files.clearTemporary();
+    await runtime.files.clearTemporary();
   }
+
+  const [cause] = refused.values();
+  if (!cause) return;
+  if (refused.size === pictures.length) throw cause;
+  const message = `Left out of those you chose: ${namePages([...refused.keys()]).toLowerCase()}. ${cause.message}`;
+  runtime.store.dispatch(toastShown({ kind: 'problem', message }));
 }
 
 /** Opens the camera or the photo library and puts what was chosen in the tray. False if nothing was. */

@@ -4,6 +4,10 @@ import { useCommand } from '../runtime/hooks';
 import { saveDraft, spreadSection, storeEdits, type DraftEdits } from './draft';
 import type { Draft } from './draftSql';
 import { SECTION_CHARS } from './parts';
+import { suggestTitle } from './suggestTitle';
+
+/** An untitled draft gets a title once it has this much text, as after pasting. */
+const PASTED_CHARS = 120;
 
 export interface DraftEditor {
   title: string;
@@ -43,15 +47,18 @@ export function useDraftEditor(draft: Draft): DraftEditor {
     storing.current = false;
   }
 
+  const title = edits.title ?? draft.title;
   return {
-    title: edits.title ?? draft.title,
+    title,
     wordCount: draft.sections.reduce(
       (sum, stored) => sum + (edits.sections[stored.id] ?? stored).wordCount,
       0,
     ),
     typedIn: (sectionId) => edits.sections[sectionId]?.text,
-    setTitle: (title) => void edit({ title, sections: {} }),
+    setTitle: (typed) => void edit({ title: typed, sections: {} }),
     setText(sectionId, text) {
+      if (!title && text.length > PASTED_CHARS)
+        void edit({ title: suggestTitle(text), sections: {} });
       if (text.length > 2 * SECTION_CHARS) void spread(draft.id, sectionId, text);
       else void edit({ sections: { [sectionId]: { text, wordCount: countWords(text) } } });
     },

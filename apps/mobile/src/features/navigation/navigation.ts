@@ -1,7 +1,6 @@
 // The moves between screens that more than one place makes.
 import type { TextRange } from '@gistling/shared';
 import { router } from 'expo-router';
-import { CommonActions, type NavigationAction } from 'expo-router/react-navigation';
 
 /** Back, or to the Library where a link opened this screen directly. */
 export function goBack(): void {
@@ -31,9 +30,7 @@ export function openAiExplanation(): void {
 }
 
 /** After an import: the new document over the Library, with the import's screens gone. */
-export function libraryThenDocument(id: string): NavigationAction {
-  return CommonActions.reset({
-    index: 1,
-    routes: [{ name: 'index' }, { name: 'document/[id]', params: { id } }],
-  });
+export function openSavedDocument(id: string): void {
+  goToLibrary();
+  openDocument(id);
 }

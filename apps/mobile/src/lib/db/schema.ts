@@ -50,6 +50,8 @@ export const documents = sqliteTable('documents', {
   ...origin(),
   /** The stretches whose source was Markdown: a .md file, or recognised pages. */
   markdownRanges: json<TextRange[]>().notNull(),
+  /** The pages of the original that the text lacks. */
+  unreadPages: json<number[]>().notNull(),
   wordCount: integer().notNull(),
   createdAt: instant().notNull(),
   updatedAt: instant().notNull(),

@@ -8,6 +8,7 @@ CREATE TABLE documents (
   original_file_path TEXT,
   picture_paths TEXT NOT NULL,
   markdown_ranges TEXT NOT NULL,
+  unread_pages TEXT NOT NULL,
   word_count INTEGER NOT NULL,
   created_at INTEGER NOT NULL,
   updated_at INTEGER NOT NULL,

@@ -12,6 +12,7 @@ import {
   type PDFContext,
   type PDFObject,
 } from '@cantoo/pdf-lib';
+import { bareIfJpeg } from './bareJpeg';
 
 const names = (...list: string[]) => list.map((name) => PDFName.of(name));
 
@@ -63,8 +64,10 @@ class PageCopier {
     if (object instanceof PDFArray)
       return this.target.obj(object.asArray().map((item) => this.copy(item)));
     if (object instanceof PDFDict) return this.copyDict(object, object);
-    if (object instanceof PDFRawStream)
-      return PDFRawStream.of(this.copyDict(object.dict, object), object.contents);
+    if (object instanceof PDFRawStream) {
+      const { dict, contents } = bareIfJpeg(object);
+      return PDFRawStream.of(this.copyDict(dict, object), contents);
+    }
     return object;
   }
 
