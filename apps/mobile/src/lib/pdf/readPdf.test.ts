@@ -11,13 +11,14 @@ import { glyphFont, makeRawPdf } from '../../../../../test/support/makeRawPdf';
 import { pdfText, tolerateReadAhead } from '../../../../../test/support/pdfText';
 import { readPdf } from './readPdf';
 
-const { parse, stringify } = JSON;
+const builtIns = () => [JSON.parse, JSON.stringify, Array.prototype.push];
+const native = builtIns();
 const wasLoadedOnImport = 'pdfjsLib' in globalThis;
 
-it('loads pdf.js on first use, and keeps the native JSON functions', async () => {
+it('loads pdf.js on first use, and keeps the native built-ins', async () => {
   await readPdf(await makeLongPdf(1));
   expect([wasLoadedOnImport, 'pdfjsLib' in globalThis]).toEqual([false, true]);
-  expect([JSON.parse, JSON.stringify]).toEqual([parse, stringify]);
+  expect(builtIns()).toEqual(native);
 });
 
 it('leaves the bytes usable, also for two readings at once', async () => {

@@ -61,12 +61,16 @@ async function startEngine(): Promise<PdfEngine> {
     });
   }
 
+  // Its polyfills replace these, for the whole app, with versions up to 50 times slower.
   const { parse, stringify } = JSON;
+  const { push } = Array.prototype;
   const [pdfJs, { WorkerMessageHandler }] = await Promise.all([
     import('pdfjs-dist/legacy/build/pdf.mjs'),
     import('pdfjs-dist/legacy/build/pdf.worker.mjs'),
-    // Its polyfills replace both, for the whole app, with versions up to 50 times slower.
-  ]).finally(() => Object.assign(JSON, { parse, stringify }));
+  ]).finally(() => {
+    Object.assign(JSON, { parse, stringify });
+    Object.assign(Array.prototype, { push });
+  });
 
   const port = new SameThreadPort();
   const verbosity = pdfJs.VerbosityLevel.ERRORS;
