@@ -3,6 +3,7 @@ export * from './contract/items';
 export * from './contract/routes';
 export * from './limits';
 export * from './study/nearDuplicates';
+export * from './study/shuffle';
 export * from './text/characters';
 export * from './text/chunks';
 export * from './text/formulas';

@@ -81,7 +81,7 @@ export function createGate(parts: GateParts): Gate {
     action: Action<Result>,
     run: Run,
     settings: Settings,
-  ): Promise<void> {
+  ): Promise<ActionOutcome> {
     const { signal } = run.abort;
     try {
       const result = await action.work({
@@ -90,14 +90,16 @@ export function createGate(parts: GateParts): Gate {
         onProgress: (progress) => signal.aborted || dispatch(progressed({ slot, progress })),
         onDelta: (text) => signal.aborted || dispatch(streamed({ slot, text })),
       });
-      await database.write(async (sql) => {
+      return await database.write(async (sql) => {
         run.reserved = false;
-        if (run.cancelled) return;
+        if (run.cancelled) return 'cancelled';
         await action.save?.(sql, result);
         if (!action.free) await chargeOneAction(sql);
+        return 'done';
       });
     } catch (error) {
-      if (!run.cancelled) throw signal.aborted ? connectionLost() : error;
+      if (run.cancelled) return 'cancelled';
+      throw signal.aborted ? connectionLost() : error;
     }
   }
 
@@ -116,10 +118,7 @@ export function createGate(parts: GateParts): Gate {
       retryDelay: 0,
     })
       .mutate()
-      .then(
-        () => (run.cancelled ? 'cancelled' : 'done'),
-        () => 'failed',
-      );
+      .catch(() => 'failed');
   }
 
   return {

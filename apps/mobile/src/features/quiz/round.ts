@@ -1,4 +1,5 @@
 // The rules of one pass through a quiz.
+import { dealRightPlaces, shuffled } from '@gistling/shared';
 import type { QuizRound } from '../../lib/db/schema';
 
 interface Keyed {
@@ -6,13 +7,6 @@ interface Keyed {
 }
 
 const OPTIONS = [0, 1, 2, 3];
-
-function shuffled<Item>(items: readonly Item[], random: () => number): Item[] {
-  return items
-    .map((item) => ({ item, rank: random() }))
-    .sort((a, b) => a.rank - b.rank)
-    .map(({ item }) => item);
-}
 
 /** A new quiz runs in its stored order, which follows the text. */
 export function firstRound(questions: readonly Keyed[]): QuizRound {
@@ -27,8 +21,7 @@ export function firstRound(questions: readonly Keyed[]): QuizRound {
 /** Questions and options in a new order, with the right answer spread evenly over the four places. */
 export function reshuffledRound(questions: readonly Keyed[], random = Math.random): QuizRound {
   const round = firstRound(questions);
-  const shift = Math.floor(random() * OPTIONS.length);
-  const places = shuffled(round.questionOrder, random).map((n) => (n + shift) % OPTIONS.length);
+  const places = dealRightPlaces(questions.length, random);
   return {
     ...round,
     questionOrder: shuffled(round.questionOrder, random),
