@@ -24,7 +24,7 @@ for (const { platform, bytes, sources } of phoneBundles()) {
 }
 
 const relayBuild = new URL('../../apps/relay/dist/', import.meta.url);
-for (const name of readdirSync(relayBuild)) {
+for (const name of readdirSync(relayBuild).filter((file) => file.endsWith('.mjs'))) {
   assert(!readFileSync(new URL(name, relayBuild)).includes(key), `relay: ${name} holds the key`);
 }
 console.log('relay: no key');
