@@ -2,6 +2,8 @@ import { CHAT_WORDS, chunkAt, countWords, ROUTES } from '@gistling/shared';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { choosePassages, indexPassages } from '.';
+import { readQuestion } from './question';
+import { rankUnits } from './relevance';
 
 const FILLER = 'The committee met on a rainy morning and read the minutes aloud before lunch. ';
 const TIDES = 'Tides rise because the moon pulls the ocean towards itself.';
@@ -123,6 +125,29 @@ describe('choosePassages', () => {
     const ranges = choosePassages(indexPassages(book), 'Summarise chapter 2', []);
     expect(ranges.filter(({ start, end }) => end <= from || start >= to)).toEqual([]);
     expect(ranges.at(-1).end).toBeGreaterThan(to - (to - from) / 10);
+  });
+
+  it('prefers the chapter whose heading is named, however far below it the answer stands', () => {
+    const laws = Array(120).fill('The assembly passed laws in the open air. '.repeat(8));
+    const book = ['# Athens', ...laws, '# Sparta', ...laws, '# Thebes', ...laws].join('\n\n');
+    const [from, to] = [book.indexOf('# Sparta'), book.indexOf('# Thebes')];
+    const index = indexPassages(book);
+    const ranked = rankUnits(index, readQuestion('Who passed laws in Sparta?'), []);
+    const rankAt = (offset) => ranked.indexOf(index.units.findIndex(({ end }) => end > offset));
+    expect(rankAt(to - 5_000)).toBeGreaterThanOrEqual(0);
+    expect(rankAt(to - 5_000)).toBeLessThan(rankAt(from / 2));
+  });
+
+  it('leaves room for a second topic when the best one could fill the request', () => {
+    const chapter = (sentence) => Array(160).fill(FILLER + sentence);
+    const book = [
+      ['# One', ...chapter('Salt keeps fish, and salt is cheap.')],
+      ['# Two', ...chapter('Salt melts ice, and salt is spread on roads.')],
+      ['# Three', ...chapter(TIDES), '# Four', ...chapter(YEAST)],
+    ].flat();
+    const sent = sentFor(book.join('\n\n'), 'What is salt for?');
+    expect(sent).toContain('Salt keeps fish');
+    expect(sent.split('Salt melts ice').length).toBeGreaterThan(10);
   });
 
   it('sends nothing of a text without words', () => {

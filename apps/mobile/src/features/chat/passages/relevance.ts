@@ -1,6 +1,7 @@
 // Ranks a document's units by how likely each is to hold the answer.
-import { CHAT_HISTORY_MESSAGES, type ChatTurn } from '@gistling/shared';
+import { CHAT_HISTORY_MESSAGES, CHAT_WORDS, type ChatTurn } from '@gistling/shared';
 import { unitsMatching } from './concordance';
+import { sectionsAbout } from './outline';
 import type { PassageIndex } from './passageIndex';
 import { EDGE, exactPattern, pairPatterns, partPatterns, stemPattern } from './patterns';
 import { readQuestion, type Asked } from './question';
@@ -9,6 +10,7 @@ import { ScoreSheet } from './ScoreSheet';
 /** Against a match of the stem, or of two neighbouring words, which count 1. */
 const EXACT_WEIGHT = 0.7;
 const ALL_PARTS_WEIGHT = 1.5;
+const HEADING_WEIGHT = 0.6;
 const TERMS_PER_QUESTION = 100;
 
 /** The conversation adds at most about as much as one rare word of the question. */
@@ -31,13 +33,14 @@ function sampleOf(items: readonly string[], most: number): string[] {
 }
 
 function questionScores(index: PassageIndex, { terms, wording }: Asked): Float64Array {
-  const { concordance } = index;
+  const { concordance, outline } = index;
   const sheet = new ScoreSheet(index);
   for (const term of sampleOf(terms, TERMS_PER_QUESTION)) {
     const hits = unitsMatching(concordance, stemPattern(term));
     const weight = sheet.topicality(hits);
     sheet.add(hits, weight);
     sheet.add(unitsMatching(concordance, exactPattern(term)), weight * EXACT_WEIGHT);
+    sheet.addSpans(sectionsAbout(outline, [term]), weight * HEADING_WEIGHT);
     const parts = partPatterns(term);
     for (const part of parts) {
       sheet.add(unitsMatching(concordance, part), (weight * ALL_PARTS_WEIGHT) / parts.length);
@@ -85,6 +88,24 @@ function withNeighbours(own: Float64Array): Float64Array {
   return total;
 }
 
+function bestFirst(standing: Float64Array): number[] {
+  return [...standing.keys()]
+    .filter((unit) => standing[unit]! > NEGLIGIBLE)
+    .sort((a, b) => standing[b]! - standing[a]!);
+}
+
+/** The more of its topic is sent ahead of a unit, the less it adds: runners-up get some room. */
+function withVariety({ units, topics }: PassageIndex, standing: Float64Array): Float64Array {
+  const varied = new Float64Array(units.length);
+  const wordsAhead = new Float64Array(topics.lengths.length);
+  for (const unit of bestFirst(standing)) {
+    const topic = topics.passageOf[unit]!;
+    varied[unit] = standing[unit]! / (1 + wordsAhead[topic]! / CHAT_WORDS);
+    wordsAhead[topic]! += units[unit]!.words;
+  }
+  return varied;
+}
+
 /** The positions of the units that bear on the question or the conversation, best first. */
 export function rankUnits(
   index: PassageIndex,
@@ -98,8 +119,5 @@ export function rankUnits(
   );
   const best = highest(scores);
   const standing = withNeighbours(scores.map((score) => Math.expm1((SHARPNESS * score) / best)));
-  return index.units
-    .map((_, unit) => unit)
-    .filter((unit) => standing[unit]! > NEGLIGIBLE)
-    .sort((a, b) => standing[b]! - standing[a]!);
+  return bestFirst(withVariety(index, standing));
 }

@@ -3,6 +3,7 @@ import { PARAGRAPH, type Unit } from './units';
 
 const PARAGRAPH_WORDS = { least: 50, most: 200 };
 const SECTION_WORDS = { least: 100, most: 1_000 };
+const TOPIC_WORDS = { least: 100, most: 4_000 };
 
 /** One way of dividing the whole document into passages. */
 export interface Scale {
@@ -33,13 +34,21 @@ const atBreaks =
   (unit, words) =>
     words >= (unit.opens <= weakest ? least : most);
 
-/** From the finest to the coarsest. */
+/** Lessons, articles or stories: cut at the deepest level of headings that makes long sections. */
+export function topicsOf(units: readonly Unit[], words: number): Scale {
+  const headingsTo = (depth: number): number => units.filter(({ opens }) => opens <= depth).length;
+  let depth = PARAGRAPH - 1;
+  while (headingsTo(depth) * SECTION_WORDS.most > words) depth -= 1;
+  return scaleOf(units, 0.7, atBreaks(depth, TOPIC_WORDS));
+}
+
+/** The scales below a topic. The last has passages of equal length. */
 export function scalesOf(units: readonly Unit[]): Scale[] {
   const { most } = SECTION_WORDS;
   return [
     scaleOf(units, 1, () => true),
     scaleOf(units, 1, atBreaks(PARAGRAPH, PARAGRAPH_WORDS)),
-    scaleOf(units, 1, atBreaks(PARAGRAPH - 1, SECTION_WORDS)),
+    scaleOf(units, 0.5, atBreaks(PARAGRAPH - 1, SECTION_WORDS)),
     // Stretches that ignore the layout, twice and half a stretch apart, so that no cut decides.
     scaleOf(units, 0.5, (_, words, isFirst) => words >= (isFirst ? most / 2 : most)),
     scaleOf(units, 0.5, (_, words) => words >= most),

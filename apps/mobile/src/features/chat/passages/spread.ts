@@ -1,33 +1,11 @@
 // Samples a document, or one section of it, evenly from beginning to end.
 import { CHAT_WORDS } from '@gistling/shared';
-import { exactPattern, stemPattern } from './patterns';
+import type { Span } from './outline';
 import type { Selection } from './Selection';
-import { termsOf } from './terms';
 import type { Unit } from './units';
 
 /** Long enough to make a point, short enough for thirty places in one request. */
 const SAMPLE_WORDS = 100;
-
-/** Positions of units; `to` is exclusive. */
-interface Span {
-  from: number;
-  to: number;
-}
-
-/** The highest-level section whose heading holds all the terms, as in "summarise chapter 3". */
-export function sectionNamed(units: readonly Unit[], terms: readonly string[]): Span | null {
-  const stems = terms.map(stemPattern);
-  let from = -1;
-  let depth = Infinity;
-  units.forEach(({ heading, opens }, position) => {
-    if (!heading || opens >= depth) return;
-    const title = termsOf(heading).map(exactPattern).join('');
-    if (stems.every((stem) => title.includes(stem))) [from, depth] = [position, opens];
-  });
-  if (from < 0) return null;
-  const next = units.findIndex(({ opens }, position) => position > from && opens <= depth);
-  return { from, to: next < 0 ? units.length : next };
-}
 
 /** A section or paragraph says what it is about where it begins. */
 function strongestOpening(units: readonly Unit[], { from, to }: Span): number {
