@@ -1,4 +1,5 @@
-// Billing with no store behind it: the flag lives in the Settings row, and Restore always finds a purchase.
+// Billing with no store behind it: the flag lives in the Settings row, and Restore always finds a
+// purchase.
 import { readSettings, updateSettings } from '@gistling/mobile/src/features/settings/settingsSql';
 import type { Database } from '@gistling/mobile/src/lib/db/database';
 import type { Billing } from '@gistling/mobile/src/lib/services';

@@ -2,7 +2,10 @@ import { typeface } from '@gistling/mobile/src/theme/tokens';
 
 const SANS_SERIF = ['Arial', 'Roboto', 'DejaVu Sans'].map((name) => `local("${name}")`).join();
 
-/** For letters that the bundled fonts lack, a phone falls back to a sans-serif and a browser to a serif. */
+/**
+ * For letters that the bundled fonts lack, a phone falls back to a sans-serif and a browser to a
+ * serif.
+ */
 export function fallBackToSansSerif(): void {
   const { code, ...bundled } = typeface;
   const rules = Object.values(bundled).map(

@@ -1,5 +1,6 @@
 // What React Native's Hermes and Expo provide, and the much older Hermes on npm lacks. Nothing here
-// may supply what a phone lacks too, or the smoke test would hide the faults that it is there to find.
+// may supply what a phone lacks too, or the smoke test would hide the faults that it is there to
+// find.
 /* eslint-disable @typescript-eslint/no-require-imports -- each package needs the globals set before it */
 const BASE64 = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789+/';
 

@@ -6,7 +6,9 @@ export const FREE_ACTIONS_PER_DAY = 10;
 /** How many of a document's words a summary, quiz or deck draws on. */
 export const PLAN_WORDS = { free: 15_000, premium: 60_000 } as const;
 export const CHUNK_WORDS = 3_000;
-/** Bounds a request in characters too, since a "word" can be any length. No language averages this. */
+/**
+ * Bounds a request in characters too, since a "word" can be any length. No language averages this.
+ */
 export const MAX_CHARS_PER_WORD = 16;
 
 export const SUMMARY_LENGTHS = ['short', 'medium', 'long'] as const;

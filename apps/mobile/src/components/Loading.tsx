@@ -7,7 +7,9 @@ export function Spinner({ label }: { label: string }): ReactElement {
   return <ActivityIndicator aria-label={label} color={usePalette().violet.ink} />;
 }
 
-/** Fills a screen while it is read. Most reads are instant, so the spinner waits and does not flash. */
+/**
+ * Fills a screen while it is read. Most reads are instant, so the spinner waits and does not flash.
+ */
 export function Loading(): ReactElement {
   const [slow, setSlow] = useState(false);
   useEffect(() => {

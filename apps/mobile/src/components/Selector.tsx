@@ -13,7 +13,9 @@ interface SelectorProps<Value> {
   onChange: (value: Value) => void;
 }
 
-/** A choice of one from a few, side by side. `name` is what a screen reader says, if not the label. */
+/**
+ * A choice of one from a few, side by side. `name` is what a screen reader says, if not the label.
+ */
 export function Selector<Value>({
   label,
   options,

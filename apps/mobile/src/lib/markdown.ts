@@ -25,7 +25,10 @@ export class StudyTokenizer extends MarkedTokenizer {
   }
 }
 
-/** Settles what a phone cannot draw as written: formulas, raised and lowered text, task boxes, comments. */
+/**
+ * Settles what a phone cannot draw as written: formulas, raised and lowered text, task boxes,
+ * comments.
+ */
 export function readableMarkdown(markdown: string): string {
   if (/^(?:```|~~~)/.test(markdown)) return markdown;
   return plainFormulas(

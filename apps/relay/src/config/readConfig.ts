@@ -60,7 +60,9 @@ export function readConfig(environment: Record<string, string | undefined>): Rel
   throw new ConfigError(faults.join('\n'));
 }
 
-/** How much of a limit that everyone shares one address may take, so that it cannot lock others out. */
+/**
+ * How much of a limit that everyone shares one address may take, so that it cannot lock others out.
+ */
 export function addressShare(
   config: RelayConfig,
   shared: 'MAX_ACTIONS' | 'MAX_BODY_MEGABYTES' | 'DAILY_TOKENS' | 'DAILY_OCR_PAGES',

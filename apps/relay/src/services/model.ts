@@ -23,7 +23,9 @@ export interface ModelReply {
   tokens: { input: number; output: number };
 }
 
-/** Both calls wait out rate limits by themselves, and reject with a RelayError or the abort reason. */
+/**
+ * Both calls wait out rate limits by themselves, and reject with a RelayError or the abort reason.
+ */
 export interface Model {
   complete(call: ModelCall, signal: AbortSignal): Promise<ModelReply>;
   /** The page's text as Markdown. */

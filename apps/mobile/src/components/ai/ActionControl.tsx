@@ -19,7 +19,10 @@ interface ActionControlProps extends ButtonProps {
   remedies?: ReactNode;
 }
 
-/** The button of anything that reaches the relay, in all its states: ready, offline, running, failed. */
+/**
+ * The button of anything that reaches the relay, in all its states: ready, offline, running,
+ * failed.
+ */
 export function ActionControl({
   slot,
   working,

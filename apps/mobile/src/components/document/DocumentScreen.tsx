@@ -9,7 +9,10 @@ import { DOCUMENT_TABS, DocumentTabBar } from './DocumentTabBar';
 
 const PAUSE_MS = 120;
 
-/** How many tabs are drawn ahead of their first visit: one more after each pause, once the document is up. */
+/**
+ * How many tabs are drawn ahead of their first visit: one more after each pause, once the document
+ * is up.
+ */
 function useTabsPrepared(opened: boolean): number {
   const [prepared, setPrepared] = useState(0);
   useEffect(() => {

@@ -19,7 +19,10 @@ interface RequestKind {
   unit: string;
 }
 
-/** Every route of the relay, as the explanation words it. A new route does not compile without its entry. */
+/**
+ * Every route of the relay, as the explanation words it. A new route does not compile without its
+ * entry.
+ */
 export const REQUEST_KINDS: Record<RouteName, RequestKind> = {
   summary: {
     title: 'Summary',

@@ -18,7 +18,9 @@ export interface ActionTools {
   onDelta: (text: string) => void;
 }
 
-/** The document or draft that an action is for, then what it does. A slot runs one action at a time. */
+/**
+ * The document or draft that an action is for, then what it does. A slot runs one action at a time.
+ */
 export type ActionSlot = `${string}/${string}`;
 
 export interface Action<Result> {

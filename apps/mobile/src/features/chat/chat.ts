@@ -99,7 +99,10 @@ export async function clearChat({ database, gate }: Runtime, documentId: string)
   await database.write((sql) => deleteMessages(sql, documentId));
 }
 
-/** The front for a card made of an answer. "And why?" cannot stand alone, so it brings what it follows. */
+/**
+ * The front for a card made of an answer. "And why?" cannot stand alone, so it brings what it
+ * follows.
+ */
 export function cardFrontFor(messages: readonly Message[], answerIndex: number): string {
   const asked = messages
     .slice(Math.max(0, answerIndex - CHAT_HISTORY_MESSAGES), answerIndex)

@@ -1,6 +1,8 @@
 import { splitIntoChunks, wordsInChunks, type Chunk } from '@gistling/shared';
 
-/** Stopping at a sentence end leaves a few words of the limit unused; the learner is told the limit. */
+/**
+ * Stopping at a sentence end leaves a few words of the limit unused; the learner is told the limit.
+ */
 const ROUNDING_WORDS = 150;
 
 /** What is sent of a document for a summary, quiz or deck, and how many of its words that covers. */

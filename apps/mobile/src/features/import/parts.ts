@@ -26,7 +26,9 @@ export function hasWords(text: string): boolean {
   return /[\p{L}\p{N}]/u.test(text);
 }
 
-/** The last paragraph end in the window's second half; failing that a line end, then a sentence end. */
+/**
+ * The last paragraph end in the window's second half; failing that a line end, then a sentence end.
+ */
 function cutIn(window: string): number {
   const half = SECTION_CHARS / 2;
   const atBreak = ['\n\n', '\n'].map((mark) => window.lastIndexOf(mark)).find((at) => at > half);

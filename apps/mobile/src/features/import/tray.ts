@@ -96,7 +96,9 @@ async function keepPictures(
   runtime.store.dispatch(toastShown({ kind: 'problem', message }));
 }
 
-/** Opens the camera or the photo library and puts what was chosen in the tray. False if nothing was. */
+/**
+ * Opens the camera or the photo library and puts what was chosen in the tray. False if nothing was.
+ */
 export async function addPictures(
   runtime: Runtime,
   adding: Adding,

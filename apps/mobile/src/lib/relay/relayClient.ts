@@ -50,7 +50,10 @@ function parseJson(text: string): unknown {
   }
 }
 
-/** Takes the growing response and passes on each new whole line. Returns the closing line, once seen. */
+/**
+ * Takes the growing response and passes on each new whole line. Returns the closing line, once
+ * seen.
+ */
 function lineReader(listeners: RelayListeners): (received: string) => StreamLine | undefined {
   let consumed = 0;
   let closing: StreamLine | undefined;

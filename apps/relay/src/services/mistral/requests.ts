@@ -73,7 +73,10 @@ export async function streamChat(
   return { text, finished, tokens: tokensOf(usage) };
 }
 
-/** Told by the error's type, because a wrong model id is a 400 too and must not pass for a blank page. */
+/**
+ * Told by the error's type, because a wrong model id is a 400 too and must not pass for a blank
+ * page.
+ */
 function isDamagedFile(error: Error): boolean {
   return (
     error instanceof MistralError &&

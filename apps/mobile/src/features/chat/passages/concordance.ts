@@ -67,7 +67,9 @@ function termsMatching({ vocabulary, termOffsets }: Concordance, pattern: string
   return new Set(offsetsOf(vocabulary, pattern).map(termAt));
 }
 
-/** The unit of each token that matches `pattern` and, if given, directly follows a match of `after`. */
+/**
+ * The unit of each token that matches `pattern` and, if given, directly follows a match of `after`.
+ */
 export function unitsMatching(concordance: Concordance, pattern: string, after?: string): number[] {
   const { lastToken, previousToken, termOfToken, unitOfToken } = concordance;
   const leading = after === undefined ? null : termsMatching(concordance, after);

@@ -40,7 +40,10 @@ export function withoutMetadata(jpeg: Uint8Array): Uint8Array {
   return kept.subarray(0, size);
 }
 
-/** A JPEG stream as the picture alone, also where it was packed once more. Other streams are left as they are. */
+/**
+ * A JPEG stream as the picture alone, also where it was packed once more. Other streams are left as
+ * they are.
+ */
 export function bareIfJpeg(stream: PDFRawStream): PDFRawStream {
   const filter = stream.dict.lookup(FILTER);
   const filters = filter instanceof PDFArray ? filter.asArray() : [filter];

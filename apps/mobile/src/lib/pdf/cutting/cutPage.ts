@@ -1,5 +1,6 @@
 // Copies one page into a new PDF: its size, its content, and the resources that the content names.
-// The library's `copyPages` would bring along notes, shared resources and, through links, other pages.
+// The library's `copyPages` would bring along notes, shared resources and, through links, other
+// pages.
 import {
   decodePDFRawStream,
   PDFArray,
@@ -17,7 +18,9 @@ import { bareIfJpeg } from './bareJpeg';
 const names = (...list: string[]) => list.map((name) => PDFName.of(name));
 
 const PAGE_KEYS = names('MediaBox', 'CropBox', 'Rotate', 'UserUnit', 'Group', 'Contents');
-/** Nothing under these keys is drawn, and they lead to metadata, originals or the rest of the file. */
+/**
+ * Nothing under these keys is drawn, and they lead to metadata, originals or the rest of the file.
+ */
 const PRIVATE_KEYS = names(
   'Metadata',
   'PieceInfo',

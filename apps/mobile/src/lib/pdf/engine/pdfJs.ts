@@ -10,7 +10,9 @@ interface PdfEngine {
   library: PdfJs;
 }
 
-/** The worker empties and reuses the lists of a chunk once it is sent. Their items stay as they are. */
+/**
+ * The worker empties and reuses the lists of a chunk once it is sent. Their items stay as they are.
+ */
 function copyLists(chunk: object): object {
   const entries = Object.entries(chunk);
   return Object.fromEntries(

@@ -65,7 +65,9 @@ function numbersIn({ line }: Placed): number[] {
   return (line.text.match(DIGITS) ?? []).map((digits) => Number(valueOf(digits)));
 }
 
-/** For each line, its like on other pages: at the same height, and the same but for the page number. */
+/**
+ * For each line, its like on other pages: at the same height, and the same but for the page number.
+ */
 export function findRepeats(candidates: Placed[]): Map<Line, Line[]> {
   const repeats = new Map<Line, Line[]>();
   const wordingOf = ({ line }: Placed) => line.text.replace(DIGITS, '#').replace(/ /g, '');

@@ -47,7 +47,9 @@ function guttersOf(row: Cell[]): (Span & { cell: Span })[] {
     .map((cell, index) => ({ left: cells[index]?.right ?? 0, right: cell.left, cell }));
 }
 
-/** Wide spaces in justified lines fall under each other too, but the words beside them do not align. */
+/**
+ * Wide spaces in justified lines fall under each other too, but the words beside them do not align.
+ */
 function shareGutter(row: Cell[], above: Cell[]): boolean {
   const em = row[0]?.[0]?.size ?? 0;
   const others = guttersOf(above);

@@ -2,7 +2,9 @@
 import type { Run } from '../geometry';
 import { isSpaced, spell } from './spell';
 
-/** The letters of Hebrew, Arabic, Syriac and Thaana, but not their digits, which run left to right. */
+/**
+ * The letters of Hebrew, Arabic, Syriac and Thaana, but not their digits, which run left to right.
+ */
 export const RIGHT_TO_LEFT =
   /[\u05d0-\u05f4\u0621-\u064a\u066e-\u06d3\u06fa-\u07a5\ufb1d-\ufdff\ufe70-\ufefc]/;
 

@@ -44,7 +44,9 @@ export function measureLinePitch(lines: Line[]): LinePitch {
   return (line) => pitches.get(Math.round(line.size)) ?? 1.35 * line.size;
 }
 
-/** How wide a line could be, judged by the lines set closely with it or, lacking those, any nearby. */
+/**
+ * How wide a line could be, judged by the lines set closely with it or, lacking those, any nearby.
+ */
 function columnAround(stack: Line[], index: number, pitchOf: LinePitch): Span {
   const nearby = stack.slice(Math.max(0, index - NEARBY_LINES), index + NEARBY_LINES);
   const close =

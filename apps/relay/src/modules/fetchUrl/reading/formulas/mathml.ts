@@ -34,7 +34,9 @@ function symbol(token: Element): string {
   return IS_RELATION.test(text) ? ` ${text} ` : text;
 }
 
-/** What stands over or under a base: an accent, a limit, or a label that must not pass for a power. */
+/**
+ * What stands over or under a base: an accent, a limit, or a label that must not pass for a power.
+ */
 function stacked(element: Element, base: string, side: '^' | '_', script: string): string {
   const mark = script.replace(/[\s{}\\]/g, '');
   if (BRACE.test(mark)) return `(${base})`;
