@@ -156,7 +156,8 @@ test('a long text is edited section by section and saved whole', async ({ page, 
 
 test('a Markdown file reads as its author meant it', async ({ page, learner }) => {
   await learner.startWithDocument(
-    '---\ntitle: Week 4\n---\n\n## **Water**\n\nH<sub>2</sub>O <!-- check -->is $10^{-7}$ molar, ~5 to ~7.\n\n- [x] read\n- [ ] revise\n\n1. one\n\n1. two',
+    '---\ntitle: Week 4\n---\n\n## **Water**\n\nH<sub>2</sub>O <!-- check -->is $10^{-7}$ molar, ~5 to ~7.\n\n- [x] read\n- [ ] revise\n\n1. one\n\n1. two\n\n' +
+      '>'.repeat(1_900),
   );
   await expect(page.getByRole('heading')).toHaveText(['Week 4', 'Water']);
   for (const words of ['H₂O is 10⁻⁷ molar, ~5 to ~7.', '☐ revise', /^2\.$/])

@@ -19,6 +19,12 @@ export class StudyTokenizer extends MarkedTokenizer {
     return source.startsWith('~~') ? super.del(source, masked, before) : undefined;
   }
 
+  /** Quotes nested this deep are a row of arrows, and drawing them would overflow the stack. */
+  override blockquote(source: string): Tokens.Blockquote | undefined {
+    const quote = /^ {0,3}>.*(?:\n.+)*/.exec(source)?.[0];
+    return !quote || /(?:> *){12}/.test(quote) ? undefined : super.blockquote(source);
+  }
+
   /** A footnote or link definition stays visible. */
   override def(): undefined {
     return undefined;

@@ -5,16 +5,21 @@ import { readFileOwners } from './documentsSql';
 
 export const ORIGINALS = 'originals';
 
+export interface Original {
+  path: string;
+  bytes: Uint8Array;
+}
+
 export function folderOf(id: string): string {
   return `${ORIGINALS}/${id}`;
 }
 
 /** Removes what an interrupted import or deletion left behind. */
-export async function removeOrphanedFiles({ database, files }: Runtime): Promise<void> {
-  const folders = await files.list(ORIGINALS);
-  if (folders.length > 0) {
+export function removeOrphanedFiles({ database, files, changeOriginals }: Runtime): Promise<void> {
+  return changeOriginals(async () => {
     const owners = await database.read(readFileOwners);
-    for (const id of folders) if (!owners.has(id)) await files.remove(folderOf(id));
-  }
-  await files.clearTemporary();
+    for (const id of await files.list(ORIGINALS))
+      if (!owners.has(id)) await files.remove(folderOf(id));
+    await files.clearTemporary();
+  });
 }

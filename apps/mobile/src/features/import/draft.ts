@@ -3,7 +3,7 @@ import { countWords } from '@gistling/shared';
 import type { Sql } from '../../lib/db/database';
 import { drafts, draftSections } from '../../lib/db/schema';
 import { insertDocument } from '../documents/documentsSql';
-import { folderOf } from '../documents/originals';
+import { folderOf, type Original } from '../documents/originals';
 import { tidyTitle } from '../documents/title';
 import { useStored } from '../runtime/hooks';
 import type { Runtime } from '../runtime/runtime';
@@ -59,24 +59,26 @@ async function replaceDraft(
 }
 
 export function discardDraft(runtime: Runtime): Promise<void> {
-  return replaceDraft(runtime);
+  return runtime.changeOriginals(() => replaceDraft(runtime));
 }
 
 /** Starts a draft in place of the present one. If that fails, the present one is untouched. */
-export async function beginDraft(
+export function beginDraft(
   runtime: Runtime,
   origin: DraftOrigin,
   parts: readonly Part[],
-  original?: { path: string; bytes: Uint8Array },
+  original?: Original,
 ): Promise<void> {
-  try {
-    if (original) await runtime.files.write(original.path, original.bytes);
-    await replaceDraft(runtime, (sql) => insertDraft(sql, origin, parts.flatMap(toSections)));
-  } catch (error) {
-    const begun = (await runtime.database.read(readDraft))?.id === origin.id;
-    if (!begun) await runtime.files.remove(folderOf(origin.id));
-    throw error;
-  }
+  return runtime.changeOriginals(async () => {
+    try {
+      if (original) await runtime.files.write(original.path, original.bytes);
+      await replaceDraft(runtime, (sql) => insertDraft(sql, origin, parts.flatMap(toSections)));
+    } catch (error) {
+      const begun = (await runtime.database.read(readDraft))?.id === origin.id;
+      if (!begun) await runtime.files.remove(folderOf(origin.id));
+      throw error;
+    }
+  });
 }
 
 async function applyEdits(

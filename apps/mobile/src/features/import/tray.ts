@@ -10,7 +10,7 @@ import {
 } from '../../lib/pickers';
 import { asProblem, Problem } from '../../lib/Problem';
 import { namePages } from '../../lib/wording';
-import { folderOf } from '../documents/originals';
+import { folderOf, type Original } from '../documents/originals';
 import type { Runtime } from '../runtime/runtime';
 import { toastShown } from '../toast/toastSlice';
 import { beginDraft, discardDraft, isInTray } from './draft';
@@ -35,36 +35,38 @@ interface Watch {
 const roomFor = ({ tray, retake }: Adding): number =>
   retake ? 1 : MAX_PAGES - (tray?.picturePaths.length ?? 0);
 
-async function changePictures(
-  runtime: Runtime,
+/** Changes the tray's list of pictures, and its files to match. A tray that is gone stays gone. */
+function changePictures(
+  { database, files, gate, changeOriginals }: Runtime,
   id: string,
   change: (paths: string[]) => string[],
+  added?: Original,
 ): Promise<void> {
-  await runtime.database.write((sql) =>
-    updateDraft(sql, id, ({ picturePaths }) => ({ picturePaths: change(picturePaths) })),
-  );
-  runtime.gate.dismiss(recognitionSlot(id));
+  return changeOriginals(async () => {
+    const tray = await database.read(readDraft);
+    if (tray?.id !== id) return;
+    const picturePaths = change(tray.picturePaths);
+    if (added && picturePaths.includes(added.path)) await files.write(added.path, added.bytes);
+    await database.write((sql) => updateDraft(sql, id, () => ({ picturePaths })));
+    for (const path of tray.picturePaths)
+      if (!picturePaths.includes(path)) await files.remove(path);
+    gate.dismiss(recognitionSlot(id));
+  });
 }
 
-async function storePicture(
+function storePicture(
   runtime: Runtime,
   id: string,
   bytes: Uint8Array,
   { source, retake }: Adding,
+  begins: boolean,
 ): Promise<void> {
-  const { database, files } = runtime;
   const path = `${folderOf(id)}/${randomUUID()}.jpg`;
-  if ((await database.read(readDraft))?.id !== id) {
-    return beginDraft(runtime, { id, sourceType: source, picturePaths: [path] }, [], {
-      path,
-      bytes,
-    });
-  }
-  await files.write(path, bytes);
-  await changePictures(runtime, id, (paths) =>
-    retake ? paths.map((old) => (old === retake ? path : old)) : [...paths, path],
-  );
-  if (retake) await files.remove(retake);
+  const withIt = (paths: string[]): string[] =>
+    retake ? paths.map((old) => (old === retake ? path : old)) : [...paths, path];
+  return begins
+    ? beginDraft(runtime, { id, sourceType: source, picturePaths: [path] }, [], { path, bytes })
+    : changePictures(runtime, id, withIt, { path, bytes });
 }
 
 /** A picture that cannot be used is left out and named; the others still reach the tray. */
@@ -83,7 +85,7 @@ async function keepPictures(
       const cleaned = await asCleanJpeg(runtime.files, picture).catch(asProblem);
       if (watch?.signal.aborted) return;
       if (cleaned instanceof Problem) refused.set(done + 1, cleaned);
-      else await storePicture(runtime, id, cleaned, adding);
+      else await storePicture(runtime, id, cleaned, adding, !adding.tray && done === refused.size);
     }
   } finally {
     await runtime.files.clearTemporary();
@@ -119,10 +121,9 @@ export async function keepWaitingPictures(runtime: Runtime): Promise<void> {
   if (!tray || isInTray(tray)) await keepPictures(runtime, pictures, { source: 'scan', tray });
 }
 
-export async function removePicture(runtime: Runtime, tray: Draft, path: string): Promise<void> {
+export function removePicture(runtime: Runtime, tray: Draft, path: string): Promise<void> {
   if (tray.picturePaths.length === 1) return discardDraft(runtime);
-  await changePictures(runtime, tray.id, (paths) => paths.filter((other) => other !== path));
-  await runtime.files.remove(path);
+  return changePictures(runtime, tray.id, (paths) => paths.filter((other) => other !== path));
 }
 
 export function movePicture(

@@ -1,6 +1,7 @@
 import type { Store } from '@reduxjs/toolkit';
 import type { QueryClient } from '@tanstack/react-query';
 import { createContext, use } from 'react';
+import type { Queue } from '../../lib/createQueue';
 import type { Database } from '../../lib/db/database';
 import type { Billing, DeviceServices } from '../../lib/services';
 import type { LiveState } from '../../store/store';
@@ -11,6 +12,8 @@ export interface Runtime extends Omit<DeviceServices, 'connect'> {
   database: Database;
   billing: Billing | null;
   gate: Gate;
+  /** For work that changes both files and the rows that name them, which no transaction can span. */
+  changeOriginals: Queue;
   store: Store<LiveState>;
   queryClient: QueryClient;
 }

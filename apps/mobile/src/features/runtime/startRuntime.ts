@@ -1,4 +1,5 @@
 // Opens the database, clears up after the last run, and wires the app's parts together.
+import { createQueue } from '../../lib/createQueue';
 import { openDatabase } from '../../lib/db/database';
 import type { Services } from '../../lib/services';
 import { createStore } from '../../store/store';
@@ -34,6 +35,7 @@ export async function startRuntime(services: Services, prompts: GatePrompts): Pr
     database,
     store,
     queryClient,
+    changeOriginals: createQueue(),
     billing: createBilling?.(database) ?? null,
     gate: createGate({ database, relay, connectivity, queryClient, dispatch, prompts }),
   };

@@ -1,5 +1,6 @@
 // The on-device database: one connection, one piece of work at a time, each write a transaction.
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+import { createQueue } from '../createQueue';
 import { inTransaction, type SqlConnection } from './connection';
 import { migrate } from './migrate';
 import { MIGRATIONS } from './migrations';
@@ -48,12 +49,7 @@ export async function openDatabase(
     { casing: 'snake_case' },
   );
 
-  let queue: Promise<unknown> = Promise.resolve();
-  function enqueue<Result>(work: () => PromiseLike<Result>): Promise<Result> {
-    const result = queue.then(work);
-    queue = result.catch(() => undefined);
-    return result;
-  }
+  const enqueue = createQueue();
 
   return {
     read: (work) => enqueue(() => work(sql)),
