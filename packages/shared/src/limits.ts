@@ -39,6 +39,7 @@ export const CHAT_ANSWER_CHARS = 8_000;
 export const CHAT_HISTORY_MESSAGES = 6;
 export const CHAT_WORDS = 3_000;
 
+export const MAX_TITLE_CHARS = 120;
 export const MAX_FILE_BYTES = 20 * 1024 * 1024;
 export const MAX_PAGES = 50;
 export const MIN_WEB_PAGE_WORDS = 50;

@@ -44,3 +44,8 @@ export function wasSent(range: TextRange, chunks: readonly Chunk[]): boolean {
     chunks.some(({ start, text }) => offset >= start && offset < start + text.length);
   return range.start < range.end && holds(range.start) && holds(range.end - 1);
 }
+
+/** Stricter, for chunks that lie apart: what stands between two of them was not sent. */
+export function liesInOneChunk(range: TextRange, chunks: readonly Chunk[]): boolean {
+  return chunks.some((chunk) => wasSent(range, [chunk]));
+}

@@ -3,7 +3,7 @@ import Layers from 'lucide-react-native/icons/layers';
 import SearchX from 'lucide-react-native/icons/search-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, type ReactElement } from 'react';
-import { keepAsCards } from '../../features/cards/deck';
+import { keepAnswerAsCard } from '../../features/chat/answerCard';
 import type { Message } from '../../features/chat/chatSql';
 import { useOpenDocument } from '../../features/documents/documents';
 import { useCommand } from '../../features/runtime/hooks';
@@ -25,32 +25,22 @@ const CAUTIONS = {
 
 interface AnswerBubbleProps {
   message: Message;
-  /** What the learner asked; the front of a card made from the answer. */
-  question: string;
 }
 
 export const AnswerBubble = memo(function AnswerBubble({
   message,
-  question,
 }: AnswerBubbleProps): ReactElement {
   const document = useOpenDocument();
   const copy = useCommand(copyText);
-  const keep = useCommand(keepAsCards);
+  const keep = useCommand(keepAnswerAsCard);
   const { content, grounding, sources } = message;
   const caution = grounding && grounding !== 'sourced' ? CAUTIONS[grounding] : null;
-  const [source] = sources;
 
   const actions = (
     <>
       <Pill label="Copy" icon={Copy} onPress={() => copy(markdownToPlain(content))} />
-      {source && (
-        <Pill
-          label="Make a card"
-          icon={Layers}
-          onPress={() =>
-            keep(document.id, [{ front: question, back: markdownToPlain(content), source }])
-          }
-        />
+      {sources.length > 0 && (
+        <Pill label="Make a card" icon={Layers} onPress={() => keep(message)} />
       )}
       <AiLabel />
     </>

@@ -1,7 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, type NativeScrollEvent } from 'react-native';
-import { cardFrontFor } from '../../features/chat/chat';
 import type { Message } from '../../features/chat/chatSql';
 import { space } from '../../theme/tokens';
 import { AnswerBubble } from './AnswerBubble';
@@ -50,11 +49,11 @@ export function Conversation({ messages, canRetry, onRetry }: ConversationProps)
       data={messages}
       keyExtractor={({ id }) => id}
       getItemType={({ role }) => role}
-      renderItem={({ item, index }) =>
+      renderItem={({ item }) =>
         item.role === 'user' ? (
           <QuestionBubble message={item} canRetry={canRetry} onRetry={() => onRetry(item)} />
         ) : (
-          <AnswerBubble message={item} question={cardFrontFor(messages, index)} />
+          <AnswerBubble message={item} />
         )
       }
       maintainVisibleContentPosition={{ startRenderingFromBottom: true }}

@@ -1,11 +1,5 @@
 // Asking about the open document.
-import {
-  CHAT_HISTORY_MESSAGES,
-  chunkAt,
-  wasSent,
-  type Chunk,
-  type ResultOf,
-} from '@gistling/shared';
+import { chunkAt, liesInOneChunk, type Chunk, type ResultOf } from '@gistling/shared';
 import { randomUUID } from 'expo-crypto';
 import { chatMessages } from '../../lib/db/schema';
 import type { ActionOutcome, ActionSlot } from '../actions/action';
@@ -22,7 +16,6 @@ import {
   type Message,
 } from './chatSql';
 import { choosePassages, indexPassages, type PassageIndex } from './passages';
-import { readQuestion } from './passages/question';
 
 interface Asking {
   content: string;
@@ -43,10 +36,7 @@ function indexOf(document: StudyDocument): PassageIndex {
 
 function withSentSources(reply: ResultOf<'chat'>, chunks: Chunk[]): ResultOf<'chat'> {
   if (reply.grounding !== 'sourced') return { ...reply, sources: [] };
-  // Each source must lie in one passage: what stands between two of them was not sent.
-  const sources = reply.sources.filter((source) =>
-    chunks.some((chunk) => wasSent(source, [chunk])),
-  );
+  const sources = reply.sources.filter((source) => liesInOneChunk(source, chunks));
   return { ...reply, sources, grounding: sources.length > 0 ? 'sourced' : 'unsourced' };
 }
 
@@ -97,21 +87,4 @@ export async function ask(
 export async function clearChat({ database, gate }: Runtime, documentId: string): Promise<void> {
   await gate.cancel(chatSlot(documentId));
   await database.write((sql) => deleteMessages(sql, documentId));
-}
-
-/**
- * The front for a card made of an answer. "And why?" cannot stand alone, so it brings what it
- * follows.
- */
-export function cardFrontFor(messages: readonly Message[], answerIndex: number): string {
-  const asked = messages
-    .slice(Math.max(0, answerIndex - CHAT_HISTORY_MESSAGES), answerIndex)
-    .filter(({ role, state }) => role === 'user' && state === 'done');
-  const front: string[] = [];
-  for (const { content } of asked.reverse()) {
-    front.unshift(content);
-    const { namesTopic, overview } = readQuestion(content);
-    if (namesTopic || overview) break;
-  }
-  return front.join(' ');
 }

@@ -1,4 +1,4 @@
-const MAX_TITLE_CHARS = 120;
+import { MAX_TITLE_CHARS } from '@gistling/shared';
 
 /** A title as it is stored: on one line, with no white space at its ends. */
 export function tidyTitle(typed: string): string {

@@ -1,5 +1,5 @@
 // Turns the sentence numbers of an answer into the few passages that the learner can open.
-import type { Chunk, TextRange } from '@gistling/shared';
+import { liesInOneChunk, type Chunk, type TextRange } from '@gistling/shared';
 import type { NumberedSentence } from '../../services/numberedText';
 
 const MOST_SOURCES = 6;
@@ -21,11 +21,7 @@ export function sourcesOf(
   for (const { number, start, end } of sentences.filter((sentence) => cited.has(sentence.number))) {
     const previous = passageOf.get(number - 1);
     // Consecutive numbers may lie pages apart, with unsent text between them.
-    const adjoins =
-      previous &&
-      chunks.some(
-        (chunk) => chunk.start <= previous.start && end <= chunk.start + chunk.text.length,
-      );
+    const adjoins = previous && liesInOneChunk({ start: previous.start, end }, chunks);
     passageOf.set(number, adjoins ? Object.assign(previous, { end }) : { start, end });
   }
 

@@ -1,5 +1,5 @@
 // A downloaded page in; its title and readable text out, or the reason why it has none.
-import { countWords, MIN_WEB_PAGE_WORDS } from '@gistling/shared';
+import { countWords, MAX_TITLE_CHARS, MIN_WEB_PAGE_WORDS } from '@gistling/shared';
 import { decodeBuffer } from 'encoding-sniffer';
 import { parseHTML } from 'linkedom';
 import { parse, serialize } from 'parse5';
@@ -22,7 +22,7 @@ export interface PageSource {
 export type Reading = { title: string; text: string } | { refused: Cause };
 
 const MAX_TEXT_CHARS = 4_000_000;
-const MAX_TITLE_CHARS = 120;
+
 /** A stray broken byte is common; more than this share means the wrong charset. */
 const GARBLED_SHARE = 0.002;
 
